@@ -47,3 +47,19 @@ export function grow(box, factorX, factorY = factorX) {
 export const wholePicture = ({width, height}) => ({x: 0, y: 0, w: width, h: height});
 
 export const clipTo = (box, size) => intersection(box, wholePicture(size));
+
+/** Adds a margin in pixels on every side. */
+export const pad = (box, marginX, marginY = marginX) => ({
+  x: box.x - marginX,
+  y: box.y - marginY,
+  w: box.w + 2 * marginX,
+  h: box.h + 2 * marginY,
+});
+
+/** The box `share` of the way from `a` to `b`. Outside 0–1 it carries on along the same line. */
+export const blend = (a, b, share) => ({
+  x: a.x + (b.x - a.x) * share,
+  y: a.y + (b.y - a.y) * share,
+  w: a.w + (b.w - a.w) * share,
+  h: a.h + (b.h - a.h) * share,
+});
