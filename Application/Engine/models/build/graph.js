@@ -1,0 +1,76 @@
+// Look-ups and small edits on the plain graphs of onnxFile.js.
+
+export const producerOf = (graph, tensor) => graph.nodes.find(node => node.output === tensor);
+
+export const consumersOf = (graph, tensor) =>
+  graph.nodes.filter(node => node.inputs.includes(tensor));
+
+function freshName(graph) {
+  graph.added = (graph.added ?? 0) + 1;
+  return `added${graph.added}`;
+}
+
+/** Adds a float tensor and returns its name. */
+export function addConstant(graph, dims, values) {
+  const name = freshName(graph);
+  graph.constants.set(name, {dims, data: Float32Array.from(values)});
+  return name;
+}
+
+/** Adds a node and returns the name of its output. */
+export function addNode(graph, op, inputs, attrs = {}) {
+  const output = freshName(graph);
+  graph.nodes.push({op, inputs, output, attrs});
+  return output;
+}
+
+/** Adds a convolution whose weights are `weightAt(output, input, row, column)`. */
+export function addConv(graph, input, {dims, weightAt, bias, attrs}) {
+  const [outputs, inputs, rows, columns] = dims;
+  const weights = new Float32Array(outputs * inputs * rows * columns).map((_, index) =>
+    weightAt(
+      Math.floor(index / (inputs * rows * columns)),
+      Math.floor(index / (rows * columns)) % inputs,
+      Math.floor(index / columns) % rows,
+      index % columns,
+    ),
+  );
+  const parameters = [
+    addConstant(graph, dims, weights),
+    addConstant(graph, [outputs], bias ?? new Float32Array(outputs)),
+  ];
+  return addNode(graph, 'Conv', [input, ...parameters], attrs);
+}
+
+/** A convolution's weights and bias, to read or edit in place. It gains a zero bias if it has none. */
+export function parametersOf(graph, conv) {
+  const {dims, data: weights} = graph.constants.get(conv.inputs[1]);
+  conv.inputs[2] ??= addConstant(graph, [dims[0]], new Float32Array(dims[0]));
+  return {
+    dims,
+    weights,
+    bias: graph.constants.get(conv.inputs[2]).data,
+    weightAt: (o, i, y, x) => weights[((o * dims[1] + i) * dims[2] + y) * dims[3] + x],
+  };
+}
+
+/** Makes everything that read `tensor` read `replacement`. */
+export function replaceTensor(graph, tensor, replacement) {
+  const swap = name => (name === tensor ? replacement : name);
+  for (const node of graph.nodes) node.inputs = node.inputs.map(swap);
+  for (const [name, output] of Object.entries(graph.outputs)) graph.outputs[name] = swap(output);
+}
+
+/** Drops the nodes that no output needs, and puts the rest in running order. */
+export function prune(graph) {
+  const producers = new Map(graph.nodes.map(node => [node.output, node]));
+  const ordered = new Set();
+  const visit = tensor => {
+    const node = producers.get(tensor);
+    if (!node || ordered.has(node)) return;
+    node.inputs.forEach(visit);
+    ordered.add(node);
+  };
+  Object.values(graph.outputs).forEach(visit);
+  graph.nodes = [...ordered];
+}

@@ -1,0 +1,102 @@
+import {transfer, wrap} from 'comlink';
+import {EngineError} from '../errors.js';
+
+// A second task waits inside each worker, so that a busy main thread leaves no worker idle.
+const TASKS_PER_WORKER = 2;
+
+/** One worker, with the models that it has been asked for so far. */
+function startMember({spawn, loadAsset}) {
+  const worker = spawn();
+  const remote = wrap(worker);
+  const pending = new Set();
+  const models = new Set();
+  const handOver = async name => {
+    const bytes = await loadAsset(name);
+    return transfer(bytes, [bytes.buffer]);
+  };
+  let ready = handOver('ort-wasm').then(bytes => remote.startRuntime(bytes));
+
+  const member = {
+    stopped: false,
+    pending,
+    stop(error) {
+      member.stopped = true;
+      worker.terminate();
+      pending.forEach(reject => reject(error));
+    },
+    /** Without an image, it only loads the model. */
+    run({model, image, options}) {
+      if (!models.has(model)) {
+        models.add(model);
+        ready = ready.then(async () => remote.loadModel(model, await handOver(model)));
+      }
+      return new Promise((resolve, reject) => {
+        pending.add(reject);
+        ready
+          .then(() => image && remote.run(model, transfer(image, [image.data.buffer]), options))
+          .then(result => {
+            pending.delete(reject);
+            resolve(result);
+          }, fail);
+      });
+    },
+  };
+  // After any failure the wasm heap may be corrupt, so the worker is replaced.
+  const fail = ({message}) =>
+    member.stop(new EngineError('failed', {reason: message ?? 'A detection worker stopped'}));
+  worker.addEventListener('error', fail);
+  return member;
+}
+
+/** Workers start when there is work for them. `spawn()` makes one; `loadAsset(name)` gives bytes. */
+export function createWorkerPool({spawn, loadAsset, size: initialSize}) {
+  let size = initialSize;
+  let members = [];
+  const queue = [];
+
+  function addMember() {
+    members.push(startMember({spawn, loadAsset}));
+    return members.at(-1);
+  }
+
+  function freeMember() {
+    const idle = members.find(({pending}) => pending.size === 0);
+    if (idle || members.length < size) return idle ?? addMember();
+    return members.find(({pending}) => pending.size < TASKS_PER_WORKER);
+  }
+
+  function dispatch() {
+    members = members.filter(member => !member.stopped);
+    while (queue.length) {
+      const member = freeMember();
+      if (!member) return;
+      const {task, resolve, reject} = queue.shift();
+      member.run(task).then(resolve, reject).finally(dispatch);
+    }
+  }
+
+  return {
+    size: () => size,
+    resize(count) {
+      size = count;
+    },
+    run: (model, image, options) =>
+      new Promise((resolve, reject) => {
+        queue.push({task: {model, image, options}, resolve, reject});
+        dispatch();
+      }),
+    async warm(models) {
+      dispatch();
+      while (members.length < size) addMember();
+      const loads = members.flatMap(member =>
+        models.map(model => member.run({model}).finally(dispatch)),
+      );
+      await Promise.all(loads);
+    },
+    release() {
+      const cancelled = new EngineError('cancelled');
+      queue.splice(0).forEach(({reject}) => reject(cancelled));
+      members.splice(0).forEach(member => member.stop(cancelled));
+    },
+  };
+}
