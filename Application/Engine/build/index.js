@@ -1,0 +1,3 @@
+import {buildEngine} from './buildEngine.js';
+
+await buildEngine();

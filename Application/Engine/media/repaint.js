@@ -1,0 +1,72 @@
+// The two ways to change a decoded frame. Each resolves to a new upright frame of the output's size,
+// which the caller closes.
+import {VideoSample} from 'mediabunny';
+import {drawUpright} from './drawUpright.js';
+import {difference, glanceAt, isBlack} from './glance.js';
+import {yuvSurface} from './surfaces.js';
+import {turnPlanes} from './turnPlanes.js';
+
+const PLAIN_FORMATS = ['I420', 'NV12'];
+const HDR_TRANSFERS = ['pq', 'hlg'];
+const SAME_PICTURE_LEVELS = 3;
+
+export const isUpright = sample => sample.rotation === 0 && !sample.flip;
+
+/** Through a canvas, which scales and tone-maps any frame that the WebView can decode. */
+export async function repaintOnCanvas(sample, context, paint) {
+  drawUpright(sample, context.canvas);
+  context.save();
+  await paint(context);
+  context.restore();
+  return new VideoSample(context.canvas, {timestamp: 0});
+}
+
+/** In the frame's own YUV, which spares two colour conversions and leaves other pixels exact. */
+export function createPlanePainter({width, height}) {
+  let stored;
+  let turned;
+
+  /** Whether a frame is 8-bit and needs no scaling. */
+  function takes(sample) {
+    const [w, h] = sample.rotation % 180 ? [height, width] : [width, height];
+    const isPlain =
+      PLAIN_FORMATS.includes(sample.format) && !HDR_TRANSFERS.includes(sample.colorSpace.transfer);
+    return isPlain && sample.codedWidth === w && sample.codedHeight === h;
+  }
+
+  async function repaint(sample, paint) {
+    stored ??= new Uint8Array(sample.allocationSize());
+    let surface = yuvSurface(stored, await sample.copyTo(stored), {
+      x: 0,
+      y: 0,
+      w: width,
+      h: height,
+    });
+    if (!isUpright(sample)) {
+      turned ??= new Uint8Array(stored.length);
+      surface = turnPlanes(surface, sample, {width, height}, turned);
+    }
+    paint(surface);
+    const format = isUpright(sample) ? sample.format : 'I420';
+    const frame = new VideoFrame(surface.planes[0].data, {
+      format,
+      layout: surface.planes.slice(0, format === 'NV12' ? 2 : 3),
+      codedWidth: width,
+      codedHeight: height,
+      colorSpace: sample.colorSpace.toJSON(),
+      timestamp: 0,
+    });
+    return new VideoSample(frame);
+  }
+
+  /** Whether this frame comes through unchanged. Some WebViews garble or refuse a frame's planes. */
+  async function isFaithful(sample) {
+    const copy = takes(sample) && (await repaint(sample, () => {}).catch(() => null));
+    if (!copy) return false;
+    const [before, after] = [sample, copy].map(glanceAt);
+    copy.close();
+    return !isBlack(before) && difference(before, after) < SAME_PICTURE_LEVELS;
+  }
+
+  return {takes, repaint, isFaithful};
+}

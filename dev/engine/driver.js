@@ -1,0 +1,84 @@
+import {pathToFileURL} from 'node:url';
+import {buildEngine} from '@kerbsight/engine/build/buildEngine.js';
+import {createDetector} from '@kerbsight/engine/client/detector.js';
+import {createEngineClient} from '@kerbsight/engine/client/engineClient.js';
+import {createMedia} from '@kerbsight/engine/client/media.js';
+import {chromium} from '@playwright/test';
+import {launchOptions} from '../../test/support/chromium.js';
+import {nodeFiles} from './nodeFiles.js';
+
+/** Hosts the page as a WebView does, with strings passed each way over the DevTools protocol. */
+async function mountPage(browser, url, client) {
+  const key = client.getPageKey();
+  const whileMounted = handler => value => client.getPageKey() === key && handler(value);
+  const page = await browser.newPage();
+  page.on('crash', whileMounted(client.pageKilled));
+  page.on('close', whileMounted(client.pageKilled));
+  page.on('pageerror', error => console.error(error));
+  page.on('console', message => console.error(message.text()));
+
+  const session = await page.context().newCDPSession(page);
+  session.on(
+    'Runtime.bindingCalled',
+    whileMounted(({payload}) => client.receive(payload)),
+  );
+  await page.goto(url, {timeout: 0});
+  await session.send('Runtime.addBinding', {name: 'postToHost'});
+  const {result} = await session.send('Runtime.evaluate', {
+    expression: 'window.ReactNativeWebView = {postMessage: text => postToHost(text)}; window',
+  });
+  const post = text =>
+    session
+      .send('Runtime.callFunctionOn', {
+        objectId: result.objectId,
+        functionDeclaration: "data => void dispatchEvent(new MessageEvent('message', {data}))",
+        arguments: [{value: text}],
+      })
+      .catch(whileMounted(client.pageKilled));
+  whileMounted(client.connect)(post);
+  await post('{"type":"hello"}');
+  return page;
+}
+
+/**
+ * Opens the shipped engine page in Chromium, behind the same client as the app's. Uris are file
+ * paths. What the page logs goes to stderr.
+ */
+export async function openEngine({workers, files = nodeFiles} = {}) {
+  const url = pathToFileURL(await buildEngine()).href;
+  const browser = await chromium.launch({
+    ...launchOptions,
+    handleSIGINT: false,
+    handleSIGTERM: false,
+  });
+  const client = createEngineClient({files, workers, idleMs: Infinity});
+  const engine = {
+    client,
+    browser,
+    page: null,
+    detector: createDetector(client),
+    media: createMedia(client),
+    async close() {
+      client.release();
+      await browser.close();
+    },
+  };
+
+  let mounting;
+  async function remount() {
+    await engine.page?.close();
+    engine.page = await mountPage(browser, url, client);
+  }
+  client.subscribe(() => {
+    if (client.getPageKey() !== null) mounting = remount().catch(client.pageKilled);
+  });
+
+  try {
+    await client.run('ping');
+    await mounting;
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  return engine;
+}
