@@ -1,0 +1,58 @@
+const GROUND = '#010914';
+const ID = 'app.kerbsight';
+const {ios: texts} = require('./locales/en/system.json');
+
+module.exports = {
+  name: 'Kerbsight',
+  slug: 'kerbsight',
+  scheme: 'kerbsight',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'dark',
+  backgroundColor: GROUND,
+  icon: './assets/icon.png',
+  locales: {en: './locales/en/system.json', 'zh-Hans': './locales/zh/system.json'},
+  ios: {
+    bundleIdentifier: ID,
+    config: {usesNonExemptEncryption: false},
+    infoPlist: {
+      ...texts,
+      CFBundleAllowMixedLocalizations: true,
+    },
+  },
+  android: {
+    package: ID,
+    // Drives show where people live and work, so they stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0A1424'},
+    permissions: [
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+    ],
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    ['expo-build-properties', {ios: {deploymentTarget: '17.0'}, android: {minSdkVersion: 29}}],
+    [
+      'expo-splash-screen',
+      {image: './assets/splash.png', imageWidth: 180, backgroundColor: GROUND},
+    ],
+    ['expo-camera', {barcodeScannerEnabled: false}],
+    ['expo-audio', {enableBackgroundPlayback: false}],
+    ['expo-media-library', {granularPermissions: []}],
+    ['expo-localization', {supportedLocales: ['en', 'zh-Hans']}],
+    ['expo-screen-orientation', {initialOrientation: 'PORTRAIT_UP'}],
+    ['react-native-permissions', {iosPermissions: ['Camera', 'Microphone', 'LocationWhenInUse']}],
+    'expo-font',
+    'expo-image',
+    'expo-image-picker',
+    'expo-sensors',
+    'expo-video',
+    'expo-web-browser',
+    './plugins/withPages',
+  ],
+};

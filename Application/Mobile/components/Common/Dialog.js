@@ -1,0 +1,34 @@
+import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet} from 'react-native';
+import {colors, space} from '../../constants/theme';
+import AppText from './AppText';
+import Card from './Card';
+
+/** A card over the screen. For a plain question, call `ask` or `confirm` in tools/dialogStore. */
+export default function Dialog({title, text, onClose, children}) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <Card style={styles.card}>
+            <AppText variant="heading" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            {text && <AppText color={colors.secondary}>{text}</AppText>}
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {backgroundColor: colors.scrim, flex: 1},
+  centre: {alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: space.xl},
+  card: {maxWidth: 400, width: '100%'},
+});

@@ -1,0 +1,71 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useEvent} from 'expo';
+import {useVideoPlayer} from 'expo-video';
+import {useCallback, useEffect, useState} from 'react';
+import {createStore, useStore} from 'zustand';
+import useDisplayUri from '../useDisplayUri';
+
+const END_SLACK_SEC = 0.05;
+
+/**
+ * Plays a local video between `fromSec` and `toSec`. The position lives in a store of its own, so
+ * that only the parts that call `usePlayhead` draw again on every frame.
+ */
+export default function usePlayback(uri, {fromSec = 0, toSec}) {
+  const address = useDisplayUri(uri);
+  const player = useVideoPlayer(address ?? null);
+  const [playhead] = useState(() => createStore(() => fromSec));
+  const [inFront, setInFront] = useState(true);
+  const {isPlaying: playing} = useEvent(player, 'playingChange', {isPlaying: false});
+  const {status} = useEvent(player, 'statusChange', {status: player.status});
+
+  const seek = useCallback(
+    sec => {
+      player.currentTime = sec;
+      playhead.setState(sec);
+    },
+    [player, playhead],
+  );
+
+  // A position chosen before the file was open is lost on the player, so it is given again.
+  useEffect(() => {
+    const wanted = playhead.getState();
+    if (
+      status === 'readyToPlay' &&
+      !player.playing &&
+      Math.abs(player.currentTime - wanted) > 0.1
+    ) {
+      seek(wanted);
+    }
+  }, [status, player, playhead, seek]);
+
+  useEffect(() => {
+    if (!playing) return undefined;
+    let frame = requestAnimationFrame(function follow() {
+      playhead.setState(Math.min(player.currentTime, toSec));
+      if (player.currentTime >= toSec || !inFront) player.pause();
+      else frame = requestAnimationFrame(follow);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [playing, inFront, player, playhead, toSec]);
+
+  useFocusEffect(
+    useCallback(() => {
+      setInFront(true);
+      return () => setInFront(false);
+    }, []),
+  );
+
+  function play() {
+    const sec = playhead.getState();
+    if (sec < fromSec || sec >= toSec - END_SLACK_SEC) seek(fromSec);
+    player.play();
+  }
+
+  const pause = () => player.pause();
+  const failed = status === 'error' || (Boolean(uri) && address === null);
+  return {player, playhead, playing, failed, seek, play, pause};
+}
+
+/** The position in seconds. The caller draws again on every frame while the video plays. */
+export const usePlayhead = playback => useStore(playback.playhead);

@@ -1,0 +1,40 @@
+import {DarkTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {colors} from '../constants/theme';
+import {useSettings} from '../tools/settingsStore';
+import features from './Main/features';
+import Tabs from './Main/Tabs';
+import Settings from './Settings';
+import Welcome from './Welcome';
+
+const Stack = createNativeStackNavigator();
+const SCREENS = Object.assign({Settings}, ...features.map(feature => feature.screens));
+
+const theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.ground,
+    card: colors.card,
+    border: colors.border,
+  },
+};
+
+export default function Main() {
+  const consented = useSettings(settings => settings.consentedAt !== null);
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {consented ? (
+          <Stack.Screen name="Tabs" component={Tabs} />
+        ) : (
+          <Stack.Screen name="Welcome" component={Welcome} />
+        )}
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import FlashMessage from 'react-native-flash-message';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {surface, type} from '../../constants/theme';
+
+export default function Notices() {
+  const {top} = useSafeAreaInsets();
+  return (
+    <FlashMessage
+      floating
+      position="top"
+      statusBarHeight={top}
+      style={styles.notice}
+      titleStyle={type.label}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {borderColor: surface.borderColor, borderRadius: surface.borderRadius, borderWidth: 1},
+});

@@ -1,0 +1,42 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors} from '../../constants/theme';
+import Icon from '../Common/Icon';
+import Home from '../Home';
+import features from './features';
+
+const Tab = createBottomTabNavigator();
+const TABS = Object.assign({Home}, ...features.map(feature => feature.tabs));
+const ICONS = {Home: 'house', Videos: 'film', Parking: 'square-parking', Me: 'user'};
+const BAR_HEIGHT = 58;
+
+const tabIcon = name => props => <Icon name={ICONS[name]} size={19} color={props.color} />;
+
+export default function Tabs() {
+  const {t} = useTranslation();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({route}) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
+        tabBarIcon: tabIcon(route.name),
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: {height: BAR_HEIGHT + bottom},
+      })}>
+      {Object.entries(TABS).map(([name, component]) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {fontSize: 11, fontWeight: '700', lineHeight: 16},
+});

@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSettings} from '../tools/settingsStore';
+import AppText from './Common/AppText';
+import Button from './Common/Button';
+import Logo from './Common/Logo';
+import Row from './Common/Row';
+import Screen from './Common/Screen';
+import Section from './Common/Section';
+
+const POINTS = {record: 'video', private: 'shield-halved', reference: 'scale-balanced'};
+
+export default function Welcome({navigation}) {
+  const {t} = useTranslation();
+  return (
+    <Screen
+      back={false}
+      kicker={t('home.welcome.kicker')}
+      title={t('common.appName')}
+      footer={
+        <>
+          <View style={styles.links}>
+            {['terms', 'privacy'].map(document => (
+              <Button
+                key={document}
+                variant="plain"
+                title={t(`home.welcome.${document}`)}
+                onPress={() => navigation.navigate('Legal', {document})}
+              />
+            ))}
+          </View>
+          <AppText variant="caption" centred>
+            {t('home.welcome.consent')}
+          </AppText>
+          <Button
+            title={t('home.welcome.agree')}
+            onPress={() => useSettings.setState({consentedAt: new Date().toISOString()})}
+          />
+        </>
+      }>
+      <View style={styles.mark}>
+        <Logo size={88} />
+      </View>
+      <Section>
+        {Object.entries(POINTS).map(([point, icon]) => (
+          <Row
+            key={point}
+            icon={icon}
+            title={t(`home.welcome.${point}Title`)}
+            subtitle={t(`home.welcome.${point}Text`)}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {alignItems: 'center', flexGrow: 1, justifyContent: 'center'},
+  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -8},
+});

@@ -1,0 +1,88 @@
+import {randomUUID} from 'expo-crypto';
+import {createRecordTable} from './recordTable';
+
+const isText = value => typeof value === 'string';
+const isDate = value => isText(value) && !Number.isNaN(Date.parse(value));
+
+/** {id, fileUri, startedAt, durationSec, sizeBytes, protected, imported, plateCount, plates} */
+export const recordings = createRecordTable(
+  'recording',
+  record =>
+    isText(record.fileUri) &&
+    isDate(record.startedAt) &&
+    Number.isFinite(record.durationSec) &&
+    Number.isFinite(record.sizeBytes),
+);
+
+/** {id, recordingId, startSec, endSec, isViolation, createdAt}. A recording's whole clip shares its id. */
+export const clips = createRecordTable(
+  'clip',
+  record =>
+    isText(record.recordingId) && record.endSec >= record.startSec && isDate(record.createdAt),
+);
+
+/** {id, clipId, plateText, kind, score, createdAt} */
+export const results = createRecordTable(
+  'result',
+  record => isText(record.clipId) && isText(record.kind),
+);
+
+/** Where a recording's derived files go: thumbnail, speed track, scan and stills. */
+export const detailsFolder = recordingId => `details/${recordingId}`;
+
+/** Files a recording with the one clip that spans it. */
+export async function addRecording(fields) {
+  const recording = {
+    id: randomUUID(),
+    protected: false,
+    imported: false,
+    plateCount: null,
+    ...fields,
+  };
+  await clips.put({
+    id: recording.id,
+    recordingId: recording.id,
+    startSec: 0,
+    endSec: fields.durationSec,
+    isViolation: false,
+    createdAt: recording.startedAt,
+  });
+  return recordings.put({...recording, durationSec: Math.round(fields.durationSec)});
+}
+
+/** Deletes clips and their results. */
+export async function deleteClips(ids) {
+  await results.remove(
+    results
+      .all()
+      .filter(({clipId}) => ids.includes(clipId))
+      .map(({id}) => id),
+  );
+  await clips.remove(ids);
+}
+
+/** Deletes a recording's files, clips and results. */
+export async function deleteRecording({files}, id) {
+  await files.remove(recordings.get(id).fileUri);
+  await files.remove(detailsFolder(id));
+  await deleteClips(
+    clips
+      .all()
+      .filter(clip => clip.recordingId === id)
+      .map(clip => clip.id),
+  );
+  await recordings.remove([id]);
+}
+
+const holds = new Set();
+
+/** Keeps clean-up away from a recording that a job uses. Returns the way to let go. */
+export function holdRecording(id) {
+  const hold = {id};
+  holds.add(hold);
+  return () => {
+    holds.delete(hold);
+  };
+}
+
+export const isHeld = id => [...holds].some(hold => hold.id === id);

@@ -1,0 +1,34 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/zh-cn';
+import {getLocales} from 'expo-localization';
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import en from '../locales/en';
+import zh from '../locales/zh';
+import {useSettings} from './settingsStore';
+
+const resources = {en: {translation: en}, zh: {translation: zh}};
+const DATE_LOCALES = {en: 'en', zh: 'zh-cn'};
+
+i18next.use(initReactI18next).init({
+  resources,
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: {escapeValue: false},
+});
+
+const systemLanguage = () =>
+  getLocales().find(locale => locale.languageCode in resources)?.languageCode ?? 'en';
+
+function applyLanguage({language}) {
+  const code = language === 'system' ? systemLanguage() : language;
+  dayjs.locale(DATE_LOCALES[code]);
+  i18next.changeLanguage(code);
+}
+
+/** Keeps texts and dates in the chosen language. Returns the way to stop. */
+export function followLanguage() {
+  applyLanguage(useSettings.getState());
+  return useSettings.subscribe(applyLanguage);
+}

@@ -1,0 +1,3 @@
+import {runSuites} from '../measuring/runSuites.js';
+
+await runSuites(new URL('suites/', import.meta.url), {needsDir: true});

@@ -1,0 +1,3 @@
+export default function ParkingControls() {
+  return null;
+}
