@@ -63,3 +63,11 @@ export const blend = (a, b, share) => ({
   w: a.w + (b.w - a.w) * share,
   h: a.h + (b.h - a.h) * share,
 });
+
+/** Moves and stretches `box` as `from` must be moved and stretched to become `to`. */
+export const carry = (box, from, to) => ({
+  x: to.x + ((box.x - from.x) * to.w) / from.w,
+  y: to.y + ((box.y - from.y) * to.h) / from.h,
+  w: (box.w * to.w) / from.w,
+  h: (box.h * to.h) / from.h,
+});

@@ -1,0 +1,63 @@
+// Follows a hand-drawn box from the frame it was drawn on, backwards and forwards, by its pixels.
+import {openVideo} from '../media/openVideo.js';
+import {createFollower} from '../tracking/follower.js';
+import {createGreyReader, MIN_FOLLOW_GAP_SEC} from '../tracking/greyFrame.js';
+import {isGone} from '../tracking/path.js';
+import {samplesOf} from '../tracking/samples.js';
+
+const RULES = {context: [1.15, 1.15], minWidth: 4};
+// Video only decodes forwards, so going back takes a stretch at a time. Each second costs 9 MB.
+const STRETCH_SEC = 6;
+
+async function* greyFrames(video, range) {
+  const readGrey = createGreyReader(video);
+  let lastSec = -Infinity;
+  for await (const frame of video.frames(range)) {
+    if (frame.sec - lastSec < MIN_FOLLOW_GAP_SEC) continue;
+    lastSec = frame.sec;
+    yield readGrey(frame);
+  }
+}
+
+async function* greyFramesBackwards(video, {fromSec, toSec}) {
+  let earliestSec = toSec;
+  for (let endSec = toSec; endSec > fromSec; endSec -= STRETCH_SEC) {
+    const stretch = [];
+    const range = {fromSec: Math.max(fromSec, endSec - STRETCH_SEC), toSec: endSec};
+    for await (const frame of greyFrames(video, range)) {
+      if (frame.sec < earliestSec) stretch.unshift(frame);
+    }
+    earliestSec = stretch.at(-1)?.sec ?? earliestSec;
+    yield* stretch;
+  }
+}
+
+/** Resolves to the samples of the box's track. */
+export default async function followBox({uri, box, sec, fromSec = 0, toSec}, job) {
+  const video = await openVideo(uri, job);
+  const endSec = Math.min(toSec ?? Infinity, video.durationSec);
+  let doneSec = 0;
+
+  async function follow(start, frames) {
+    const follower = createFollower(start, box, RULES);
+    const path = [];
+    for await (const frame of frames) {
+      if (frame.sec === start.sec) continue;
+      doneSec += Math.abs(frame.sec - (path.at(-1) ?? start).sec);
+      job.progress(doneSec / (endSec - fromSec));
+      path.push(follower.step(frame));
+      if (isGone(path.at(-1).box, frame, RULES)) break;
+    }
+    return path;
+  }
+
+  try {
+    let start;
+    for await (const frame of video.framesAt([sec])) start = createGreyReader(video)(frame);
+    const before = await follow(start, greyFramesBackwards(video, {fromSec, toSec: start.sec}));
+    const after = await follow(start, greyFrames(video, {fromSec: start.sec, toSec}));
+    return samplesOf([...before.reverse(), {sec: start.sec, box}, ...after]);
+  } finally {
+    video.close();
+  }
+}

@@ -1,0 +1,88 @@
+// Follows one box from frame to frame by its pixels, forwards or backwards in time.
+import {carry, centre, clamp, grow, pad} from '../geometry.js';
+import {findTemplate, takeTemplate} from './template.js';
+
+// Above SURE no wider search is made and the template is kept, which stops drift from adding up.
+// Below LOST the object is hidden or gone. A far jump has to reach FAR to be believed.
+const LIKENESS = {SURE: 0.93, GOOD: 0.8, FAR: 0.7, LOST: 0.55};
+const NEAR_REACH = 0.4;
+const FAR_REACH = 1.2;
+const SURROUNDINGS_GROWTH = 3;
+const MIN_REGION_GREY_PIXELS = 16;
+// An unseen object keeps its speed for about this long, enough to leave the picture.
+const GLIDE_SEC = 0.5;
+const MAX_ZOOM_PER_STEP = 0.4;
+
+const STILL = {x: 0, y: 0, zoom: 0};
+
+function regionAround(box, frame, [growthX, growthY]) {
+  const region = grow(box, growthX, growthY);
+  const least = MIN_REGION_GREY_PIXELS / frame.scale;
+  return pad(region, Math.max(0, least - region.w) / 2, Math.max(0, least - region.h) / 2);
+}
+
+function velocityBetween(from, to, seconds) {
+  const [a, b] = [centre(from), centre(to)];
+  return {
+    x: (b.x - a.x) / seconds,
+    y: (b.y - a.y) / seconds,
+    zoom: Math.log(to.w / from.w) / seconds,
+  };
+}
+
+function advance(region, {x, y, zoom}, seconds) {
+  const growth = Math.exp(clamp(zoom * seconds, -MAX_ZOOM_PER_STEP, MAX_ZOOM_PER_STEP));
+  // What grows in the picture is coming nearer, and speeds up across it by as much.
+  const travel = seconds * growth;
+  return grow({...region, x: region.x + x * travel, y: region.y + y * travel}, growth);
+}
+
+/**
+ * `context` is how much of the picture around the box moves with it, as growth in x and y.
+ * `step(frame)` gives `{sec, box, held}`; `held` is false where the box is only a guess.
+ */
+export function createFollower(startFrame, startBox, {context = [1, 1], velocity = STILL} = {}) {
+  const startRegion = regionAround(startBox, startFrame, context);
+  let previous = startFrame;
+  let region = startRegion;
+  let template = takeTemplate(previous, region);
+
+  // A jolt of the camera throws a small object far, but its surroundings are still easy to find.
+  function carriedBySurroundings(frame) {
+    const around = grow(region, SURROUNDINGS_GROWTH);
+    const moved = findTemplate(takeTemplate(previous, around), frame, around, 2 * NEAR_REACH);
+    return moved.likeness > LIKENESS.LOST ? carry(region, around, moved.region) : region;
+  }
+
+  function find(frame, guess) {
+    let best = findTemplate(template, frame, guess, 0);
+    const attempt = (start, reach, least) => {
+      const found = findTemplate(template, frame, start, reach);
+      if (found.likeness > Math.max(least, best.likeness)) best = found;
+    };
+    if (best.likeness < LIKENESS.SURE) attempt(guess, NEAR_REACH, 0);
+    if (best.likeness < LIKENESS.GOOD) attempt(carriedBySurroundings(frame), 0, 0);
+    if (best.likeness < LIKENESS.FAR) attempt(guess, FAR_REACH, LIKENESS.GOOD);
+    return best;
+  }
+
+  function step(frame) {
+    const seconds = frame.sec - previous.sec;
+    const guess = advance(region, velocity, seconds);
+    const found = find(frame, guess);
+    const held = found.likeness >= LIKENESS.LOST;
+    if (held) {
+      velocity = velocityBetween(region, found.region, seconds);
+      region = found.region;
+      if (found.likeness < LIKENESS.SURE) template = takeTemplate(frame, region);
+    } else {
+      const kept = Math.exp(-Math.abs(seconds) / GLIDE_SEC);
+      velocity = {x: velocity.x * kept, y: velocity.y * kept, zoom: velocity.zoom * kept ** 4};
+      region = guess;
+    }
+    previous = frame;
+    return {sec: frame.sec, box: carry(startBox, startRegion, region), held};
+  }
+
+  return {step, velocity: () => velocity};
+}

@@ -1,0 +1,51 @@
+// Decides, from pixels alone, which frames the models get to see. Every frame is followed; a few
+// are stops, kept at full size for close looks; some stops are surveyed from edge to edge.
+import {wholePicture} from '../geometry.js';
+import {centreWeights, likeness, samplePatch} from './patch.js';
+import {findTemplate, takeTemplate} from './template.js';
+
+const STOP_GAP_SEC = 0.15;
+// What is in view for less than a gap can go unseen; halving the gaps nearly doubles a scan's time.
+const SURVEY_GAP_SEC = {swinging: 0.15, moving: 0.39, still: 1.45};
+const SWING_LIKENESS = 0.6;
+const CUT_LIKENESS = 0.6;
+const CALM_LIKENESS = 0.9;
+const STILL_GREY_LEVELS = 10;
+
+const SIDE = 48;
+const WEIGHTS = centreWeights(SIDE);
+
+const thumbnail = frame => samplePatch(frame, wholePicture(frame), SIDE);
+
+/** Whether no movement of the camera could lead from one frame to the next. */
+export function isCut(before, after) {
+  const whole = wholePicture(before);
+  const template = takeTemplate(before, whole);
+  const bestWithin = reach => findTemplate(template, after, whole, reach).likeness;
+  const inPlace = bestWithin(0);
+  return inPlace < CALM_LIKENESS && Math.max(inPlace, bestWithin(0.3)) < CUT_LIKENESS;
+}
+
+function paceBetween(before, after) {
+  if (!before.some((grey, cell) => Math.abs(grey - after[cell]) > STILL_GREY_LEVELS))
+    {return 'still';}
+  return likeness(before, WEIGHTS, after) < SWING_LIKENESS ? 'swinging' : 'moving';
+}
+
+/**
+ * Returns a function from each frame in turn to 'survey', 'stop' or 'follow'. The first and last
+ * frames of a shot are always surveyed, since no later or earlier sighting could reach them.
+ */
+export function createSampler() {
+  let stopSec;
+  let surveyed;
+  return (frame, {isEndOfShot}) => {
+    if (!isEndOfShot && frame.sec - stopSec < STOP_GAP_SEC) return 'follow';
+    stopSec = frame.sec;
+    const current = {sec: frame.sec, patch: thumbnail(frame)};
+    const gapSec = isEndOfShot ? 0 : SURVEY_GAP_SEC[paceBetween(surveyed.patch, current.patch)];
+    if (gapSec && frame.sec - surveyed.sec < gapSec) return 'stop';
+    surveyed = current;
+    return 'survey';
+  };
+}

@@ -1,0 +1,50 @@
+// Settles disagreements between frames.
+import {isChinesePlate, plateFormat, plateKey} from '../detection/plateGrammar.js';
+
+// The reader drops a blurred province far more often than it invents one.
+const CHINESE_FAVOUR = 3;
+const SAME_PLATE_SHARE = 0.7;
+
+const sum = values => values.reduce((total, value) => total + value, 0);
+
+/** The value with the most weight among [value, weight] pairs; the earliest wins a tie. */
+export function winner(votes) {
+  const totals = new Map();
+  for (const [value, weight] of votes) totals.set(value, (totals.get(value) ?? 0) + weight);
+  return [...totals].sort((a, b) => b[1] - a[1])[0]?.[0];
+}
+
+/** The shift of `text` along `target` at which most characters agree, and how many do. */
+function align(text, target) {
+  const [a, b] = [plateKey(text), plateKey(target)];
+  const shifts = [0, 1, -1, 2, -2, 3, -3].map(shift => ({
+    shift,
+    agreed: [...a].filter((character, index) => character === b[index + shift]).length,
+  }));
+  return shifts.sort((one, other) => other.agreed - one.agreed)[0];
+}
+
+export const isSimilarText = (a, b) =>
+  align(a, b).agreed >= SAME_PLATE_SHARE * Math.min(a.length, b.length);
+
+/** One {text, confidence} from readings of one plate, each {text, textScore}, by character. */
+export function voteText(readings) {
+  // A plate half out of view reads as a part of the whole, and so speaks for the whole.
+  const support = ({text}) =>
+    (isChinesePlate(text) ? CHINESE_FAVOUR : 1) *
+    sum(readings.map(other => other.textScore * align(other.text, text).agreed ** 2));
+  const [lead] = [...readings].sort((a, b) => support(b) - support(a));
+  const columns = [...lead.text].map((_, index) =>
+    readings
+      .filter(({text}) => isSimilarText(text, lead.text))
+      .map(({text, textScore}) => [text[index - align(text, lead.text).shift], textScore])
+      .filter(([seen]) => seen && isChinesePlate(seen) === isChinesePlate(lead.text[index])),
+  );
+  const voted = columns.map(winner).join('');
+  const text = plateFormat(voted) ? voted : lead.text;
+  const weights = readings.map(reading => reading.textScore);
+  const agreement = readings.map(
+    reading => reading.textScore * (align(reading.text, text).agreed / text.length) ** 2,
+  );
+  return {text, confidence: (Math.max(...weights) * sum(agreement)) / sum(weights)};
+}
