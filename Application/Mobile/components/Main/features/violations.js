@@ -1,1 +1,3 @@
-export default {};
+import ClipDetail from '../../ClipDetail';
+
+export default {screens: {ClipDetail}};
