@@ -1,0 +1,25 @@
+// Stored spots and photos as their author and the moderators see them.
+import {getPhotosBySpot} from '../db/photoStore.js';
+import {signedLinks} from '../photos/links.js';
+
+export const photoView = ({keys}, {id, pHash, capturedInApp, capturedAt, width, height}) => ({
+  id,
+  pHash,
+  capturedInApp,
+  capturedAt,
+  width,
+  height,
+  ...signedLinks(keys, id),
+});
+
+export async function ownSpotViews(context, spots) {
+  const photosBySpot = await getPhotosBySpot(context.pool, spots);
+  return spots.map(spot => {
+    const photos = photosBySpot.get(spot.id).map(photo => photoView(context, photo));
+    return {...spot, photos, photoIds: photos.map(photo => photo.id)};
+  });
+}
+
+export const spotAnswer = async (context, spot) => ({
+  spot: (await ownSpotViews(context, [spot]))[0],
+});

@@ -1,0 +1,27 @@
+CREATE TABLE IF NOT EXISTS spots (
+  id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin PRIMARY KEY,
+  author_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+  status ENUM('draft', 'pending', 'approved', 'rejected', 'hidden', 'withdrawn') NOT NULL,
+  revision INT UNSIGNED NOT NULL DEFAULT 1,
+  lat DOUBLE NOT NULL,
+  lng DOUBLE NOT NULL,
+  -- A tenth of a degree. A box is one index range per band, over the spots of one status alone,
+  -- which a spatial index cannot offer.
+  lat_band SMALLINT AS (FLOOR(lat * 10)) STORED,
+  address_text VARCHAR(200) NOT NULL,
+  description VARCHAR(1000) NOT NULL,
+  valid_chars SMALLINT UNSIGNED NOT NULL,
+  free_conditions VARCHAR(300) NOT NULL,
+  hours JSON,
+  max_stay_minutes SMALLINT UNSIGNED,
+  reward_eligible BOOLEAN NOT NULL DEFAULT FALSE,
+  reject_reason VARCHAR(500),
+  created_at DATETIME(3) NOT NULL,
+  updated_at DATETIME(3) NOT NULL,
+  submitted_at DATETIME(3),
+  first_approved_at DATETIME(3),
+  KEY by_place (status, lat_band, lng, lat),
+  KEY by_queue (status, submitted_at),
+  KEY by_author (author_id, status),
+  FOREIGN KEY (author_id) REFERENCES users (id) ON DELETE CASCADE
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
