@@ -1,1 +1,3 @@
-export {};
+import axios from 'axios';
+
+export const http = axios.create({baseURL: process.env.EXPO_PUBLIC_API_URL});

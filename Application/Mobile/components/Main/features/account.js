@@ -1,1 +1,3 @@
-export default {};
+import SignIn from '../../SignIn';
+
+export default {screens: {SignIn}};
