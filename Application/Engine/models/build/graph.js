@@ -10,10 +10,10 @@ function freshName(graph) {
   return `added${graph.added}`;
 }
 
-/** Adds a float tensor and returns its name. */
-export function addConstant(graph, dims, values) {
+/** Adds a tensor and returns its name. */
+export function addConstant(graph, dims, values, Type = Float32Array) {
   const name = freshName(graph);
-  graph.constants.set(name, {dims, data: Float32Array.from(values)});
+  graph.constants.set(name, {dims, data: Type.from(values)});
   return name;
 }
 

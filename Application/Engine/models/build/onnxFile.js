@@ -1,7 +1,8 @@
 // Reads and writes ONNX files as plain graphs:
 // {opset, input, outputs: {publicName: tensor}, nodes: [{op, inputs, output, attrs}], constants}.
 // `constants` maps a tensor's name to {dims, data}. An attribute that ONNX types as a float is
-// written {float: value}; numbers, lists of numbers and strings stand for themselves.
+// written {float: value}; numbers, lists of numbers and strings stand for themselves. A node with
+// several results lists the others in `moreOutputs`.
 import onnxProto from 'onnx-proto';
 
 const {ModelProto, AttributeProto, TensorProto} = onnxProto.onnx;
@@ -10,6 +11,7 @@ const ARRAY_TYPES = [
   {dataType: TensorProto.DataType.FLOAT, Type: Float32Array, field: 'floatData'},
   {dataType: TensorProto.DataType.INT32, Type: Int32Array, field: 'int32Data'},
   {dataType: TensorProto.DataType.INT64, Type: BigInt64Array, field: 'int64Data'},
+  {dataType: TensorProto.DataType.UINT8, Type: Uint8Array, field: 'int32Data'},
 ];
 
 function readTensor(tensor) {
@@ -86,10 +88,10 @@ export function writeOnnx({opset, input, outputs, nodes, constants}) {
       input: [floats('pixels', {dim})],
       output: Object.keys(outputs).map(name => floats(name)),
       initializer: [...used].map(name => writeTensor(name, constants.get(name))),
-      node: nodes.map(({op, inputs, output, attrs}) => ({
+      node: nodes.map(({op, inputs, output, moreOutputs = [], attrs}) => ({
         opType: op,
         input: inputs.map(rename),
-        output: [rename(output)],
+        output: [rename(output), ...moreOutputs],
         attribute: Object.entries(attrs).map(writeAttribute),
       })),
     },

@@ -6,6 +6,7 @@ import {fileURLToPath} from 'node:url';
 import {DISTANCE_BINS, OBJECT_CLASSES, READER_CHARACTERS} from '../classes.js';
 import {addConstant, addConv, addNode, parametersOf, producerOf} from './graph.js';
 import {readOnnx} from './onnxFile.js';
+import {quantise} from './quantise.js';
 import {foldNormalisation, simplify} from './simplify.js';
 import {shortenTextHead} from './textHead.js';
 import {readTfjs} from './tfjsGraph.js';
@@ -52,7 +53,7 @@ async function objects() {
       bias: kept.map(channel => bias[channel]),
     });
   }
-  return graph;
+  return quantise(graph);
 }
 
 async function faceBoxes() {
@@ -61,7 +62,7 @@ async function faceBoxes() {
     [`boxes${level}`, `prediction_layers/box_encoding_predictor_${level}/BiasAdd`],
   ]);
   const cut = {input: 'standardize_input/sub', outputs: Object.fromEntries(heads)};
-  return prepare(await readTfjs(tfjsPath('faceboxes'), cut), UNIT_RANGE);
+  return quantise(prepare(await readTfjs(tfjsPath('faceboxes'), cut), UNIT_RANGE));
 }
 
 async function blazeFace() {
@@ -80,7 +81,18 @@ async function textFinder() {
     deviation: IMAGENET.deviation.toReversed(),
   });
   shortenTextHead(graph);
-  return graph;
+  return quantise(graph);
+}
+
+/** Integer convolutions need opset 11, where Slice takes its bounds as inputs. */
+function upgradeOpset(graph) {
+  for (const slice of graph.nodes.filter(node => node.op === 'Slice')) {
+    for (const name of ['starts', 'ends', 'axes']) {
+      slice.inputs.push(addConstant(graph, [1], slice.attrs[name], Int32Array));
+    }
+    slice.attrs = {};
+  }
+  graph.opset = 11;
 }
 
 async function textReader() {
@@ -112,7 +124,8 @@ async function textReader() {
   const bestOther = addNode(graph, 'ReduceMax', [logitsOf(others)], {axes: [2]});
   const logits = addNode(graph, 'Concat', [logitsOf(kept), bestOther], {axis: 2});
   graph.outputs = {characters: addNode(graph, 'Softmax', [logits], {axis: 2})};
-  return prepare(graph, {...UNIT_RANGE, order: 'BGR'});
+  upgradeOpset(graph);
+  return quantise(prepare(graph, {...UNIT_RANGE, order: 'BGR'}));
 }
 
 export const RECIPES = {objects, faceBoxes, blazeFace, textFinder, textReader};
