@@ -3,5 +3,9 @@ import {download} from './download';
 
 export const photoLibrary = {
   requestAccess: async () => useDevice.getState().photos,
-  save: uri => download('saved', uri),
+
+  async save(uri) {
+    await download('saved', uri);
+    return `download:${uri.split('/').pop()}`;
+  },
 };

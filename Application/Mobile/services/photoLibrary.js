@@ -4,7 +4,6 @@ export const photoLibrary = {
   /** Asks only for the right to add: Kerbsight never reads the library. */
   requestAccess: async () => (await requestPermissionsAsync(true, [])).granted,
 
-  async save(uri) {
-    await Asset.create(uri);
-  },
+  /** Copies a file into the library, and resolves to its uri there. */
+  save: async uri => (await Asset.create(uri)).id,
 };

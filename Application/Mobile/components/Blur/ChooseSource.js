@@ -1,0 +1,100 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {space} from '../../constants/theme';
+import {useIsVip} from '../../tools/entitlementStore';
+import {clips, recordings} from '../../tools/libraryStore';
+import {notify} from '../../tools/notify';
+import {useUsesLeft} from '../../tools/quotaStore';
+import {useServices} from '../../tools/ServicesContext';
+import AppText from '../Common/AppText';
+import Banner from '../Common/Banner';
+import Section from '../Common/Section';
+import StateView from '../Common/StateView';
+import SwitchRow from '../Common/SwitchRow';
+import useQuotaGate from '../Common/useQuotaGate';
+
+const ICONS = {plates: 'car-rear', faces: 'user-secret'};
+
+function Cost({onGetVip}) {
+  const {t} = useTranslation();
+  const left = useUsesLeft();
+  if (useIsVip()) return null;
+  if (left > 0) return <AppText variant="caption">{t('blur.cost', {count: left})}</AppText>;
+  return (
+    <Banner
+      tone="warning"
+      title={t('common.quota.title')}
+      action={{title: t('common.quota.getVip'), onPress: onGetVip}}
+    />
+  );
+}
+
+/** Where a blur starts: a file from the photo library, or a recording. */
+export default function ChooseSource({find, onFindChange, onFile, onClip}) {
+  const {t} = useTranslation();
+  const {picker} = useServices();
+  const mayUse = useQuotaGate();
+  const [picking, setPicking] = useState(false);
+  const byId = recordings.use(table => table.byId);
+  const newestFirst = useMemo(
+    () =>
+      Object.values(byId)
+        .filter(({id}) => clips.get(id))
+        .sort((a, b) => (a.startedAt < b.startedAt ? 1 : -1)),
+    [byId],
+  );
+  const [main] = find;
+  const other = main === 'plates' ? 'faces' : 'plates';
+
+  async function pick() {
+    if (!(await mayUse())) return;
+    setPicking(true);
+    try {
+      const [file] = await picker.pick({types: ['video', 'photo']});
+      if (file) onFile(file);
+    } catch {
+      notify(t('blur.pickFailed'), 'danger');
+    }
+    setPicking(false);
+  }
+
+  return (
+    <FlatList
+      data={newestFirst}
+      contentContainerStyle={styles.list}
+      renderItem={({item}) => (
+        <AppText onPress={async () => (await mayUse()) && onClip(item.id)}>{item.id}</AppText>
+      )}
+      ListHeaderComponent={
+        <View style={styles.head}>
+          <Section>
+            <StateView
+              icon={ICONS[main]}
+              title={t('blur.pickTitle')}
+              text={t('blur.pickText')}
+              action={{title: t('blur.pick'), icon: 'images', busy: picking, onPress: pick}}
+            />
+            <SwitchRow
+              icon={ICONS[other]}
+              title={t(`blur.also.${other}`)}
+              value={find.length > 1}
+              onChange={both => onFindChange(both ? [main, other] : [main])}
+            />
+          </Section>
+          <Cost onGetVip={mayUse} />
+          {newestFirst.length > 0 && (
+            <AppText variant="kicker" role="heading" aria-level={2}>
+              {t('blur.recordings')}
+            </AppText>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {gap: space.sm, padding: space.lg, paddingTop: space.xs},
+  head: {gap: space.lg},
+});

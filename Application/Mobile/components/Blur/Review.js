@@ -1,0 +1,117 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {runBlurJob} from '../../tools/blur/blurJobs';
+import {KIND_OF} from '../../tools/blur/findMasks';
+import {describeJobError} from '../../tools/describeJobError';
+import {confirm} from '../../tools/dialogStore';
+import {useServices} from '../../tools/ServicesContext';
+import Banner from '../Common/Banner';
+import Button from '../Common/Button';
+import IconButton from '../Common/IconButton';
+import JobProgress from '../Common/JobProgress';
+import Screen from '../Common/Screen';
+import StateView from '../Common/StateView';
+import useJob from '../Common/useJob';
+import useQuotaGate from '../Common/useQuotaGate';
+import Editor from './Editor';
+import Result from './Result';
+import useReview from './useReview';
+
+function ExportFailure({error}) {
+  const {t} = useTranslation();
+  const {permissions} = useServices();
+  const settings = {title: t('common.permission.openSettings'), onPress: permissions.openSettings};
+  return (
+    <Banner
+      tone="danger"
+      title={t('blur.exportFailed')}
+      text={describeJobError(error)}
+      action={error.code === 'photosRefused' ? settings : undefined}
+    />
+  );
+}
+
+/** A scanned file, from review through export to the result. The edits outlive a failed export. */
+export default function Review({source, tracks, find, kicker, onAnother}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const mayUse = useQuotaGate();
+  const review = useReview(source, tracks, find);
+  const job = useJob();
+  const [exportedUri, setExportedUri] = useState();
+  const kind = KIND_OF[find[0]];
+  const {fromSec, toSec} = review.trim;
+
+  usePreventRemove(!exportedUri && (review.canUndo || job.running), async ({data}) => {
+    const question = {
+      title: t('blur.leave.title'),
+      text: t('blur.leave.text'),
+      confirmTitle: t('blur.leave.discard'),
+    };
+    if (await confirm({...question, danger: true})) navigation.dispatch(data.action);
+  });
+
+  async function exportCopy() {
+    if (!(await mayUse())) return;
+    const trimmed = fromSec > 0 || toSec < source.durationSec;
+    const edit = {tracks: review.tracks, ...review.look, ...(trimmed && {fromSec, toSec})};
+    review.select(null);
+    setExportedUri(
+      await job.run(options => runBlurJob(services, {source, mode: kind, edit}, options)),
+    );
+  }
+
+  if (exportedUri) {
+    return (
+      <Result
+        uri={exportedUri}
+        isVideo={source.type === 'video'}
+        durationSec={toSec - fromSec}
+        kicker={kicker}
+        onEdit={() => setExportedUri()}
+        onAnother={onAnother}
+      />
+    );
+  }
+  if (job.running) {
+    return (
+      <Screen kicker={kicker} title={t('blur.export')}>
+        <StateView
+          icon="wand-magic-sparkles"
+          title={t('blur.exportingTitle')}
+          text={t('blur.keepOpen')}>
+          <JobProgress label={t('blur.exporting')} job={job} />
+        </StateView>
+      </Screen>
+    );
+  }
+
+  const ready =
+    review.tracks.some(track => !track.keep) && !review.following && !review.search.running;
+  return (
+    <Screen
+      kicker={kicker}
+      title={t('blur.review')}
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon="rotate-left"
+            label={t('blur.undo')}
+            disabled={!review.canUndo}
+            onPress={() => review.dispatch({type: 'undo'})}
+          />
+          <Button title={t('blur.export')} disabled={!ready} onPress={exportCopy} />
+        </>
+      }>
+      <Editor
+        source={source}
+        review={review}
+        kind={kind}
+        notice={job.error && <ExportFailure error={job.error} />}
+      />
+    </Screen>
+  );
+}

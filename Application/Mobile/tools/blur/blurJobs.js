@@ -1,0 +1,70 @@
+import dayjs from 'dayjs';
+import {randomUUID} from 'expo-crypto';
+import {withUse} from '../quotaStore';
+import {createRecordTable} from '../recordTable';
+
+const KEPT_JOBS = 50;
+// The copy is written once by the engine and once more by the photo library.
+const COPIES = 2;
+
+/** {id, sourceUri, mode, status, outputUri, strength, createdAt} */
+export const blurJobs = createRecordTable(
+  'blurJob',
+  job => typeof job.status === 'string' && typeof job.createdAt === 'string',
+);
+
+const refusal = code => Object.assign(new Error(code), {code});
+
+/** Marks the jobs that a kill cut short as failed, and forgets old ones. Resolves to how many were cut. */
+export async function settleBlurJobs() {
+  await blurJobs.load();
+  const newestFirst = blurJobs.all().sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const cutShort = newestFirst.filter(({status}) => status === 'queued' || status === 'running');
+  await Promise.all(cutShort.map(({id}) => blurJobs.update(id, {status: 'failed'})));
+  await blurJobs.remove(newestFirst.slice(KEPT_JOBS).map(({id}) => id));
+  return cutShort.length;
+}
+
+async function checkRoom({files}, source, {fromSec = 0, toSec = source.durationSec}) {
+  const share = source.type === 'video' ? (toSec - fromSec) / source.durationSec : 1;
+  if ((await files.freeBytes()) < COPIES * share * (await files.size(source.uri)))
+    {throw refusal('diskFull');}
+}
+
+/**
+ * Writes a masked copy of `source` to the photo library, for one use. `edit` is {tracks, style,
+ * strength, fromSec?, toSec?}. Resolves to the uri of a temporary copy, to show and share.
+ */
+export async function runBlurJob(services, {source, mode, edit}, options) {
+  const {files, media, photoLibrary} = services;
+  const id = randomUUID();
+  const uri = files.tempUri(
+    `${id}/Kerbsight-${dayjs().format('YYYYMMDD-HHmmss')}.${source.outputExtension}`,
+  );
+  const createdAt = new Date().toISOString();
+  await blurJobs.put({
+    id,
+    sourceUri: source.uri,
+    mode,
+    status: 'queued',
+    outputUri: null,
+    strength: edit.strength,
+    createdAt,
+  });
+  try {
+    if (!(await photoLibrary.requestAccess())) throw refusal('photosRefused');
+    await checkRoom(services, source, edit);
+    const outputUri = await withUse(async () => {
+      await blurJobs.update(id, {status: 'running'});
+      await media.exportMasked(source.uri, {...edit, outputUri: uri}, options);
+      if (options.signal.aborted) throw refusal('cancelled');
+      return photoLibrary.save(uri);
+    });
+    await blurJobs.update(id, {status: 'done', outputUri});
+    return uri;
+  } catch (error) {
+    await files.remove(files.tempUri(id));
+    await blurJobs.update(id, {status: 'failed'});
+    throw error;
+  }
+}
