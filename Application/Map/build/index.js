@@ -1,0 +1,3 @@
+import {buildMap} from './buildMap.js';
+
+await buildMap();
