@@ -3,6 +3,7 @@ import {scaleFor} from '../detection/crop.js';
 import {confirmFace, findFaces, headOf} from '../detection/findFaces.js';
 import {byScore, mergeOverlapping} from '../detection/merge.js';
 import {overlap, wholePicture} from '../geometry.js';
+import {widenWhereUnsure} from './path.js';
 import {samplesOf} from './samples.js';
 import {boxOf, createTracker, secSeen} from './tracker.js';
 
@@ -53,7 +54,9 @@ async function survey(picture, turn, objects) {
 export function createFaceWatcher() {
   const finished = [];
 
-  const tracker = createTracker(RULES, ({path, evidence, sightings, looks, best}) => {
+  const tracker = createTracker(RULES, track => {
+    const {evidence, sightings, looks, best} = track;
+    const path = widenWhereUnsure(track);
     if (evidence < MIN_EVIDENCE) return;
     finished.push({
       id: `face-${finished.length + 1}`,

@@ -1,5 +1,5 @@
 // Follows one box from frame to frame by its pixels, forwards or backwards in time.
-import {carry, centre, clamp, grow, pad} from '../geometry.js';
+import {carry, centre, clamp, grow, pad, shareInside, wholePicture} from '../geometry.js';
 import {findTemplate, takeTemplate} from './template.js';
 
 // Above SURE no wider search is made and the template is kept, which stops drift from adding up.
@@ -7,11 +7,13 @@ import {findTemplate, takeTemplate} from './template.js';
 const LIKENESS = {SURE: 0.93, GOOD: 0.8, FAR: 0.7, LOST: 0.55};
 const NEAR_REACH = 0.4;
 const FAR_REACH = 1.2;
+const MIN_SHARE_TO_SEARCH = 0.5;
 const SURROUNDINGS_GROWTH = 3;
 const MIN_REGION_GREY_PIXELS = 16;
 // An unseen object keeps its speed for about this long, enough to leave the picture.
 const GLIDE_SEC = 0.5;
 const MAX_ZOOM_PER_STEP = 0.4;
+const ZOOM_SMOOTHING_SEC = 0.12;
 
 const STILL = {x: 0, y: 0, zoom: 0};
 
@@ -39,12 +41,14 @@ function advance(region, {x, y, zoom}, seconds) {
 
 /**
  * `context` is how much of the picture around the box moves with it, as growth in x and y.
- * `step(frame)` gives `{sec, box, held}`; `held` is false where the box is only a guess.
+ * `step(frame, ride)` gives `{sec, box, held}`; `held` is false where the box is only a guess.
+ * `ride` is how whatever carries the object has just moved, as its two boxes [before, now].
  */
 export function createFollower(startFrame, startBox, {context = [1, 1], velocity = STILL} = {}) {
   const startRegion = regionAround(startBox, startFrame, context);
   let previous = startFrame;
   let region = startRegion;
+  let held = true;
   let template = takeTemplate(previous, region);
 
   // A jolt of the camera throws a small object far, but its surroundings are still easy to find.
@@ -60,19 +64,23 @@ export function createFollower(startFrame, startBox, {context = [1, 1], velocity
       const found = findTemplate(template, frame, start, reach);
       if (found.likeness > Math.max(least, best.likeness)) best = found;
     };
+    // Of an object that is leaving, a search would only find a look-alike that stays.
+    if (shareInside(guess, wholePicture(frame)) < MIN_SHARE_TO_SEARCH) return best;
     if (best.likeness < LIKENESS.SURE) attempt(guess, NEAR_REACH, 0);
     if (best.likeness < LIKENESS.GOOD) attempt(carriedBySurroundings(frame), 0, 0);
     if (best.likeness < LIKENESS.FAR) attempt(guess, FAR_REACH, LIKENESS.GOOD);
     return best;
   }
 
-  function step(frame) {
+  function step(frame, ride) {
     const seconds = frame.sec - previous.sec;
-    const guess = advance(region, velocity, seconds);
+    const guess = ride && !held ? carry(region, ...ride) : advance(region, velocity, seconds);
     const found = find(frame, guess);
-    const held = found.likeness >= LIKENESS.LOST;
+    held = found.likeness >= LIKENESS.LOST;
     if (held) {
-      velocity = velocityBetween(region, found.region, seconds);
+      const {x, y, zoom} = velocityBetween(region, found.region, seconds);
+      const trust = Math.min(1, Math.abs(seconds) / ZOOM_SMOOTHING_SEC);
+      velocity = {x, y, zoom: velocity.zoom + (zoom - velocity.zoom) * trust};
       region = found.region;
       if (found.likeness < LIKENESS.SURE) template = takeTemplate(frame, region);
     } else {

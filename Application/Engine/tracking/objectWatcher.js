@@ -1,46 +1,57 @@
 // Tracks vehicles or persons from the surveys' detections.
 import {area, clipTo} from '../geometry.js';
 import {samplesOf} from './samples.js';
-import {createTracker} from './tracker.js';
-import {winner} from './vote.js';
+import {createTracker, secSeen} from './tracker.js';
+import {addVote, winner} from './vote.js';
 
 const RULES = {
   // The rim of the box is mostly road and neighbours.
   context: [0.85, 0.85],
   minWidth: 12,
   lostSec: 0.9,
-  patience: track => Math.min(5, 1 + track.sightings),
+  patience: track => Math.min(4, 1 + track.sightings),
   // Weaker detections only keep a known track going.
   minBirthScore: 0.35,
 };
 // The sum of a track's scores: one sure sighting or two doubtful ones.
 const MIN_EVIDENCE = 0.55;
+// Beyond its sightings a box may be sliding onto whatever hides the object, so little is kept.
+const LEAD_SEC = 0.8;
+const TRAIL_SEC = 0.4;
 const TOLERANCE = 0.02;
+
+/** The camera car's own bonnet or dashboard, which the detector takes for a car. */
+const isBonnet = ({y, w, h}, {width, height}) =>
+  w > 0.7 * width && y > 0.5 * height && y + h > 0.93 * height && w > 3 * h;
+
+function visiblePath(track, size) {
+  const isTrusted = ({sec, held}) =>
+    held && sec >= track.firstSeenSec - LEAD_SEC && sec <= secSeen(track) + TRAIL_SEC;
+  return track.path
+    .slice(track.path.findIndex(isTrusted), track.path.findLastIndex(isTrusted) + 1)
+    .map(({sec, box}) => ({sec, box: clipTo(box, size)}))
+    .filter(({box}) => area(box) > 0);
+}
 
 export function createObjectWatcher(kind, size) {
   const finished = [];
   let count = 0;
 
-  const tracker = createTracker(RULES, ({id, path, labels, evidence, hasPlate}) => {
-    const visible = path
-      .slice(
-        path.findIndex(point => point.held),
-        path.findLastIndex(point => point.held) + 1,
-      )
-      .map(({sec, box}) => ({sec, box: clipTo(box, size)}))
-      .filter(({box}) => area(box) > 0);
-    if (!visible.length || (evidence < MIN_EVIDENCE && !hasPlate)) return;
-    finished.push({id, kind, label: winner(labels), samples: samplesOf(visible, TOLERANCE)});
+  const tracker = createTracker(RULES, track => {
+    if (track.evidence < MIN_EVIDENCE && !track.hasPlate) return;
+    const samples = samplesOf(visiblePath(track, size), TOLERANCE);
+    finished.push({id: track.id, kind, label: winner(track.labels), samples});
   });
 
   function observe(objects) {
-    const found = objects.filter(object => object.kind === kind && area(object.box) > 0);
+    const found = objects.filter(
+      ({box, ...object}) => object.kind === kind && area(box) > 0 && !isBonnet(box, size),
+    );
     tracker.observe(found).forEach((track, index) => {
       if (!track) return;
       const {label, score} = found[index];
       track.id ??= `${kind}-${++count}`;
-      track.labels ??= new Map();
-      track.labels.set(label, (track.labels.get(label) ?? 0) + score);
+      track.labels = addVote(track.labels, label, score);
       track.evidence = (track.evidence ?? 0) + score;
     });
   }

@@ -1,6 +1,10 @@
 // A path is where an object is on each followed frame: [{sec, box, held}], in order of time.
-import {area, blend, clipTo, union} from '../geometry.js';
+import {area, blend, clipTo, grow, union} from '../geometry.js';
 import {createFollower} from './follower.js';
+
+const DRIFT_PER_SEC = 0.2;
+const MAX_DRIFT = 0.4;
+const GUESS_GROWTH = 0.2;
 
 /** Whether an object is gone: out of the picture, or too small to matter. */
 export const isGone = (box, frame, {minWidth}) =>
@@ -55,5 +59,14 @@ export function reconcile(forwards, backwards, {coverBoth}) {
     const from = boxes.findLastIndex((box, other) => box && other < index);
     const to = boxes.findIndex((box, other) => box && other > index);
     return {sec, box: blend(boxes[from], boxes[to], (index - from) / (to - from)), held: false};
+  });
+}
+
+/** Widens the boxes that are guesses, and those that no sighting on their far side has corrected. */
+export function widenWhereUnsure({path, firstSeenSec, seenAt}) {
+  return path.map(({sec, box, held}) => {
+    const unseenSec = Math.max(0, firstSeenSec - sec, sec - path[seenAt].sec);
+    const doubt = Math.min(MAX_DRIFT, DRIFT_PER_SEC * unseenSec) + (held ? 0 : GUESS_GROWTH);
+    return {sec, box: grow(box, 1 + doubt)};
   });
 }

@@ -1,40 +1,47 @@
 // Chooses where the text finder looks on a stop. Looks go where there is most that is new to see.
-import {clipTo, grow, overlap, pad} from '../geometry.js';
+import {area, clipTo, overlap, pad} from '../geometry.js';
 import {boxOf} from './tracker.js';
 import {winner} from './vote.js';
 
-// On a smaller vehicle a plate is under 20 pixels wide, which nobody can read.
-const MIN_VEHICLE_HEIGHT = 48;
-// The model height at which each kind of vehicle's plate comes out about 45 pixels wide.
-const MODEL_HEIGHTS = {car: 144, truck: 208, bus: 224, motorcycle: 208, bicycle: 208};
-const MAX_MODEL_WIDTH = 352;
+// On a smaller vehicle a plate is under 25 pixels wide. Once found, it is followed back from there.
+const MIN_VEHICLE_HEIGHT = 64;
+const DISTANT_HEIGHT = 110;
+// At this model height a car's plate is about 60 pixels wide. A lorry's is smaller for its size.
+const MODEL_HEIGHT = {car: 192, other: 224};
+const MAX_MODEL_PIXELS = 320 * 224;
 const MAX_ZOOM = 2;
 // What the finder misses at one scale it often finds at another.
-const SCALE_TURNS = [1, 1.25];
-const VEHICLE_GAP_SEC = {searching: 0.3, fruitless: 0.6, plateHeld: 1.2};
-const FRUITLESS_LOOKS = 3;
-const PLATE_GAP_SEC = {onVehicle: 0.45, alone: 1.5};
+const SCALE_TURNS = [1, 1.35];
+const VEHICLE_GAP_SEC = {searching: 0.3, fruitless: 0.8, plateHeld: 2};
+const FRUITLESS_LOOKS = 2;
+const PLATE_GAP_SEC = {unconfirmed: 0.3, onVehicle: 0.6, alone: 2};
 const PLATE_MODEL_WIDTH = 72;
 
-const isHeld = track => track.path.at(-1).held && track.misses === 0;
+const isHeld = track => track.path.at(-1).held;
 
-function isVehicleDue({look, id}, box, plates, sec) {
+const resizeSince = (look, box) => 1 - overlap({...box, x: 0, y: 0}, {...look.box, x: 0, y: 0});
+
+function isVehicleDue(vehicle, box, plates, sec) {
+  const {look, misses} = vehicle;
+  if (box.h < MIN_VEHICLE_HEIGHT || box.w < MIN_VEHICLE_HEIGHT / 2 || misses > 1) return false;
   if (!look) return true;
   const hasPlate = plates.some(
-    plate => plate.vehicleId === id && isHeld(plate) && plate.sightings > 1,
+    plate => plate.carrier === vehicle && isHeld(plate) && plate.sightings > 1 && !plate.misses,
   );
-  // A vehicle that nears, turns or comes into view shows what it did not before.
-  const change = 1 - overlap({...box, x: 0, y: 0}, {...look.box, x: 0, y: 0});
   const searching = look.count < FRUITLESS_LOOKS ? 'searching' : 'fruitless';
   const gapSec = VEHICLE_GAP_SEC[hasPlate ? 'plateHeld' : searching];
-  return sec - look.sec >= gapSec || change > (hasPlate ? 0.5 : 0.25);
+  // A vehicle that nears, turns or comes into view shows what it did not before.
+  const isShowingMore =
+    area(box) > area(look.box) && resizeSince(look, box) > (hasPlate ? 0.5 : 0.3);
+  return isShowingMore || sec - look.sec >= gapSec * (box.h < DISTANT_HEIGHT ? 2 : 1);
 }
 
 function isPlateDue(plate, sec) {
-  const {look, path, sightings, vehicleId} = plate;
-  if (!look || (sightings > 1 && !path.at(-1).held)) return true;
-  const gapSec = PLATE_GAP_SEC[vehicleId ? 'onVehicle' : 'alone'];
-  return sec - look.sec >= gapSec || boxOf(plate).w > look.box.w * (vehicleId ? 1.1 : 1.25);
+  const {look, sightings, carrier} = plate;
+  if (!look || (sightings > 1 && !isHeld(plate))) return true;
+  const place = carrier ? 'onVehicle' : 'alone';
+  const gapSec = PLATE_GAP_SEC[sightings < 3 ? 'unconfirmed' : place];
+  return sec - look.sec >= gapSec || boxOf(plate).w > look.box.w * (carrier ? 1.12 : 1.3);
 }
 
 function noteLook(track, box, sec) {
@@ -42,25 +49,26 @@ function noteLook(track, box, sec) {
   return SCALE_TURNS[(track.look.count - 1) % SCALE_TURNS.length];
 }
 
-/** The looks that are due, each {region, scale} with the `vehicle` or `plate` track it is for. */
-export function planPlateLooks({vehicles, plates, frame}) {
-  const looks = [];
-  for (const vehicle of vehicles) {
-    const box = clipTo(boxOf(vehicle), frame);
-    if (box.h < MIN_VEHICLE_HEIGHT || box.w < MIN_VEHICLE_HEIGHT / 2) continue;
-    if (!isVehicleDue(vehicle, box, plates, frame.sec)) continue;
-    const scale = Math.min(
-      MODEL_HEIGHTS[winner(vehicle.labels)] / box.h,
-      MAX_MODEL_WIDTH / box.w,
-      MAX_ZOOM,
-    );
-    const region = clipTo(grow(box, 1.1), frame);
-    looks.push({vehicle, region, scale: scale * noteLook(vehicle, box, frame.sec)});
-  }
-  for (const plate of plates.filter(track => isPlateDue(track, frame.sec))) {
-    const box = boxOf(plate);
-    const scale = Math.min(PLATE_MODEL_WIDTH / box.w, MAX_ZOOM) * noteLook(plate, box, frame.sec);
-    looks.push({plate, region: pad(box, 0.4 * box.w, 0.25 * box.w), scale});
-  }
-  return looks;
+function lookAtVehicle(vehicle, box, frame) {
+  // No plate is on a roof, but the top of a vehicle that fills the picture is not its roof.
+  const roof = box.y > 0.05 * frame.height ? 0.2 * box.h : 0;
+  const region = clipTo(pad({...box, y: box.y + roof, h: box.h - roof}, 0.04 * box.w), frame);
+  const height = MODEL_HEIGHT[winner(vehicle.labels)] ?? MODEL_HEIGHT.other;
+  const scale = Math.min(height / box.h, Math.sqrt(MAX_MODEL_PIXELS / area(region)), MAX_ZOOM);
+  return {region, scale: scale * noteLook(vehicle, box, frame.sec)};
 }
+
+function lookAtPlate(plate, frame) {
+  const box = boxOf(plate);
+  const scale = Math.min(PLATE_MODEL_WIDTH / box.w, MAX_ZOOM) * noteLook(plate, box, frame.sec);
+  return {plate, region: pad(box, 0.4 * box.w, 0.25 * box.w), scale};
+}
+
+/** The looks that are due, closest first: {region, scale}, and `plate` if it is for one track. */
+export const planPlateLooks = ({vehicles, plates, frame}) => [
+  ...plates.filter(plate => isPlateDue(plate, frame.sec)).map(plate => lookAtPlate(plate, frame)),
+  ...vehicles.flatMap(vehicle => {
+    const box = clipTo(boxOf(vehicle), frame);
+    return isVehicleDue(vehicle, box, plates, frame.sec) ? lookAtVehicle(vehicle, box, frame) : [];
+  }),
+];

@@ -55,13 +55,13 @@ export async function readViews(views, {onVehicle}) {
   const isSettled =
     all.length > 1 &&
     all.every(({text, textScore}) => text === all[0].text && textScore > SURE_SCORE);
-  const isPromising = all.some(({raw}) => /\d.*\d/.test(raw));
-  if (!isSettled && isPromising) {
+  const hasDigits = all.some(({raw}) => /\d.*\d/.test(raw));
+  if (!isSettled && hasDigits) {
     const rest = views.length > firstCount ? views.slice(firstCount) : views;
     all.push(...(await Promise.all(rest.map(view => read(view, true)))));
   }
   const readings = all.filter(({verdict}) => verdict === 'plate');
-  if (readings.length) return {verdict: 'plate', readings, all};
+  if (readings.length) return {verdict: 'plate', readings, hasDigits, all};
   const verdict = winner(all.map(reading => [reading.verdict, 1]));
-  return {verdict: verdict ?? (onVehicle ? 'unreadable' : 'other'), readings, all};
+  return {verdict: verdict ?? (onVehicle ? 'unreadable' : 'other'), readings, hasDigits, all};
 }

@@ -2,21 +2,24 @@
 import {findPlates} from '../detection/findPlates.js';
 import {vehicleOf} from '../detection/judgePlate.js';
 import {clipTo, overlap, shareInside} from '../geometry.js';
+import {isOverlay, withSighting} from './overlay.js';
+import {widenWhereUnsure} from './path.js';
 import {planPlateLooks} from './plateLooks.js';
 import {readViews, withView} from './plateViews.js';
 import {samplesOf} from './samples.js';
 import {boxOf, createTracker} from './tracker.js';
-import {winner} from './vote.js';
+import {addVote} from './vote.js';
 
 const RULES = {
   // A plate is flat and fixed, so the panel around it helps to follow it.
   context: [1.5, 3],
   minWidth: 14,
   lostSec: 0.5,
-  patience: track => Math.min(8, 2 * track.sightings),
+  patience: track => Math.min(24, 3 * track.sightings),
   coverBoth: true,
   matchParts: true,
 };
+const MIN_FOUND_WIDTH = 18;
 // Surveys find the plates whose vehicle is too near or too dark to be recognised.
 const SURVEY_SIZES = [640, 320, 448, 320];
 
@@ -30,14 +33,28 @@ async function takeLook(picture, {region, scale, plate}) {
   return plate ? found.filter(({box}) => overlap(box, boxOf(plate)) > 0.1) : found;
 }
 
-export function createPlateWatcher(vehicleTracker, job) {
+/** A finished track as {samples, carriers, readings}, or null if it is no plate. */
+async function judgeTrack(track, size) {
+  const {views, carriers = new Map(), sightings, misses, motion} = track;
+  const isStamp = isOverlay(motion, size);
+  const onVehicle = !isStamp && carriers.size > 0;
+  const {verdict, readings, hasDigits, all} = await readViews(views, {onVehicle});
+  // A lamp or grille passes for text on one frame, and then never again.
+  const isFluke = verdict === 'unreadable' && !hasDigits && sightings === 1 && misses > 1;
+  const debug = {all, sightings, looks: track.looks, isStamp};
+  if (verdict === 'other' || isFluke) return null;
+  const samples = samplesOf(widenWhereUnsure(track));
+  // Some dashcams stamp the owner's plate number on the picture: it is masked, but not listed.
+  return isStamp
+    ? {samples, carriers: new Map(), readings: [], debug}
+    : {samples, carriers, readings, debug};
+}
+
+export function createPlateWatcher(vehicleTracker, size, job) {
   const finished = [];
 
-  const tracker = createTracker(RULES, ({path, views, carriers, sightings, looks}) => {
-    const vehicleId = winner(carriers);
-    const facts = {samples: samplesOf(path), vehicleId, sightings, looks};
-    const reading = job.stage('read', () => readViews(views, {onVehicle: Boolean(vehicleId)}));
-    finished.push(reading.then(read => ({...facts, ...read})));
+  const tracker = createTracker(RULES, track => {
+    finished.push(job.stage('read', () => judgeTrack(track, size)));
     // A failure is thrown by `finish`.
     finished.at(-1).catch(() => {});
   });
@@ -47,22 +64,28 @@ export function createPlateWatcher(vehicleTracker, job) {
 
   async function inspect(picture, frame, surveyed = []) {
     const vehicles = vehicleTracker.tracks();
-    // The closest look gives the truest box, so it goes first.
-    const looks = planPlateLooks({vehicles, plates: tracker.tracks(), frame}).reverse();
+    const looks = planPlateLooks({vehicles, plates: tracker.tracks(), frame});
     const seen = await Promise.all(looks.map(look => takeLook(picture, look)));
-    const found = withoutRepeats([...seen.flat(), ...surveyed]);
-    const places = vehicles.map(track => ({track, box: clipTo(boxOf(track), frame)}));
+    const found = withoutRepeats(
+      [...seen.flat(), ...surveyed].filter(({box}) => box.w >= MIN_FOUND_WIDTH),
+    );
+    const places = vehicles
+      .filter(track => track.misses < 2)
+      .map(track => ({track, box: clipTo(boxOf(track), frame)}));
     const wasLookedFor = track => looks.some(({plate}) => plate === track);
     tracker.observe(found, wasLookedFor).forEach((track, index) => {
+      const {box} = found[index];
+      const vehicle = vehicleOf(clipTo(box, frame), places);
       track.views = withView(track.views ?? [], picture, found[index], frame.sec);
-      track.carriers ??= new Map();
-      const vehicle = vehicleOf(clipTo(found[index].box, frame), places)?.track;
-      track.vehicleId = vehicle?.id;
+      track.motion = withSighting(track.motion, {box, vehicleBox: vehicle?.box});
+      track.carrier = vehicle?.track;
       if (!vehicle) return;
-      vehicle.hasPlate = true;
-      track.carriers.set(vehicle.id, (track.carriers.get(vehicle.id) ?? 0) + 1);
+      vehicle.track.hasPlate = true;
+      track.carriers = addVote(track.carriers, vehicle.track.id);
     });
   }
 
-  return {tracker, survey, inspect, finish: () => Promise.all(finished)};
+  const finish = async () => (await Promise.all(finished)).filter(Boolean);
+
+  return {tracker, survey, inspect, finish};
 }

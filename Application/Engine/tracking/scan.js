@@ -14,7 +14,7 @@ export async function scanTracks(video, {find, fromSec = 0, toSec}, job) {
   const wants = (...kinds) => kinds.some(kind => find.includes(kind)) || null;
   const vehicles = wants('plates', 'vehicles') && createObjectWatcher('vehicle', video);
   const persons = wants('persons') && createObjectWatcher('person', video);
-  const plates = wants('plates') && createPlateWatcher(vehicles.tracker, job);
+  const plates = wants('plates') && createPlateWatcher(vehicles.tracker, video, job);
   const faces = wants('faces') && createFaceWatcher();
   const trackers = [vehicles, persons, plates, faces].filter(Boolean).map(({tracker}) => tracker);
 
@@ -50,8 +50,9 @@ export async function scanTracks(video, {find, fromSec = 0, toSec}, job) {
     job.progress((FRAMES_SHARE * (frame.sec - fromSec)) / lengthSec);
   }
 
+  const plateFragments = (await plates?.finish()) ?? [];
   return [
-    ...(plates ? settlePlates(await plates.finish(), vehicles.finish(), video) : []),
-    ...[faces, vehicles, persons].flatMap(watcher => watcher?.finish() ?? []),
+    ...settlePlates(plateFragments, vehicles?.finish() ?? [], video),
+    ...[faces, persons].flatMap(watcher => watcher?.finish() ?? []),
   ];
 }

@@ -5,6 +5,8 @@ import {bendTo, followThrough, isGone, reconcile} from './path.js';
 
 // How far back from its first sighting an object can be followed. Each second costs 9 MB.
 const HISTORY_SEC = 3;
+// How long a hidden object is still taken to be on its carrier.
+const RIDE_SEC = 1.5;
 const MIN_FIT = 0.25;
 const CLEAN_FIT = 0.5;
 
@@ -20,6 +22,12 @@ const CLEAN_FIT = 0.5;
 export const boxOf = track => track.path.at(-1).box;
 
 export const secSeen = track => track.path[track.seenAt].sec;
+
+/** How a track's `carrier`, itself a track, moved onto this frame; null if that is not known. */
+function rideOf({carrier}, frame) {
+  const [before, now] = carrier?.path.slice(-2) ?? [];
+  return now?.sec === frame.sec && now.held && carrier.misses < 2 ? [before.box, now.box] : null;
+}
 
 /** `onEnd` gets each finished track: {path, seenAt, sightings, looks, misses}. */
 export function createTracker(rules, onEnd) {
@@ -92,7 +100,7 @@ export function createTracker(rules, onEnd) {
     advance(frame) {
       history = [frame, ...history.filter(({sec}) => frame.sec - sec <= HISTORY_SEC)];
       for (const track of tracks) {
-        track.path.push(track.follower.step(frame));
+        track.path.push(track.follower.step(frame, rideOf(track, frame)));
         if (track.path.at(-1).held) track.heldSec = frame.sec;
       }
       end(track => isGone(boxOf(track), frame, rules));
@@ -131,7 +139,8 @@ export function createTracker(rules, onEnd) {
         track.looks++;
         track.misses++;
       }
-      const isLost = track => history[0].sec - track.heldSec > rules.lostSec;
+      const isLost = track =>
+        history[0].sec - track.heldSec > (rideOf(track, history[0]) ? RIDE_SEC : rules.lostSec);
       end(track => isLost(track) || track.misses > rules.patience(track));
       return detections.map(found => matches.get(found));
     },

@@ -7,6 +7,9 @@ const SAME_PLATE_SHARE = 0.7;
 
 const sum = values => values.reduce((total, value) => total + value, 0);
 
+export const addVote = (votes, value, weight = 1) =>
+  (votes ?? new Map()).set(value, (votes?.get(value) ?? 0) + weight);
+
 /** The value with the most weight among [value, weight] pairs; the earliest wins a tie. */
 export function winner(votes) {
   const totals = new Map();
