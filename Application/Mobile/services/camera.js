@@ -1,3 +1,4 @@
+import {createRemuxer} from '@kerbsight/engine/client/remuxer.js';
 import {CameraView} from 'expo-camera';
 import {useImperativeHandle, useRef} from 'react';
 import {files} from './files';
@@ -50,3 +51,5 @@ export const camera = {
   folder: files.cacheUri('Camera'),
   segmentSec: () => SEGMENT_SEC,
 };
+
+export const remuxer = createRemuxer(files);

@@ -4,7 +4,10 @@ import {createRecordTable} from './recordTable';
 const isText = value => typeof value === 'string';
 const isDate = value => isText(value) && !Number.isNaN(Date.parse(value));
 
-/** {id, fileUri, startedAt, durationSec, sizeBytes, protected, imported, plateCount, plates} */
+/**
+ * {id, fileUri, startedAt, durationSec, sizeBytes, protected, imported, plateCount}, and where they
+ * apply `plates`, `tripId`, `markers`, `recovered` and an import's `name`.
+ */
 export const recordings = createRecordTable(
   'recording',
   record =>
@@ -30,6 +33,18 @@ export const results = createRecordTable(
 /** Where a recording's derived files go: thumbnail, speed track, scan and stills. */
 export const detailsFolder = recordingId => `details/${recordingId}`;
 
+export const thumbnailUri = clip => `${detailsFolder(clip.recordingId)}/thumbnail-${clip.id}.jpg`;
+
+export const addWholeClip = ({id, durationSec, startedAt}) =>
+  clips.put({
+    id,
+    recordingId: id,
+    startSec: 0,
+    endSec: durationSec,
+    isViolation: false,
+    createdAt: startedAt,
+  });
+
 /** Files a recording with the one clip that spans it. */
 export async function addRecording(fields) {
   const recording = {
@@ -39,14 +54,7 @@ export async function addRecording(fields) {
     plateCount: null,
     ...fields,
   };
-  await clips.put({
-    id: recording.id,
-    recordingId: recording.id,
-    startSec: 0,
-    endSec: fields.durationSec,
-    isViolation: false,
-    createdAt: recording.startedAt,
-  });
+  await addWholeClip(recording);
   return recordings.put({...recording, durationSec: Math.round(fields.durationSec)});
 }
 
@@ -63,7 +71,7 @@ export async function deleteClips(ids) {
 
 /** Deletes a recording's files, clips and results. */
 export async function deleteRecording({files}, id) {
-  await files.remove(recordings.get(id).fileUri);
+  if (recordings.get(id)) await files.remove(recordings.get(id).fileUri);
   await files.remove(detailsFolder(id));
   await deleteClips(
     clips

@@ -14,6 +14,11 @@ export async function loadPlateScan({files}, recordingId) {
   }
 }
 
+function listPlates(recordingId, scan) {
+  const plates = [...new Set(scan.tracks.map(track => track.text).filter(Boolean))];
+  return recordings.update(recordingId, {plates, plateCount: plates.length});
+}
+
 /** Stores a scan, and puts its plate numbers on the recording for the list and its search. */
 export async function savePlateScan({files}, recordingId, scan) {
   if (!recordings.get(recordingId)) return;
@@ -21,19 +26,21 @@ export async function savePlateScan({files}, recordingId, scan) {
     scanUri(recordingId),
     JSON.stringify({formatVersion: FORMAT_VERSION, ...scan}),
   );
-  const plates = [...new Set(scan.tracks.map(track => track.text).filter(Boolean))];
-  await recordings.update(recordingId, {plates, plateCount: plates.length});
+  await listPlates(recordingId, scan);
 }
 
 /** The recording's plate scan, made now if it has none. */
 export async function ensurePlateScan(services, recording, options) {
   const stored = await loadPlateScan(services, recording.id);
+  if (stored && !recording.plates) await listPlates(recording.id, stored);
   if (stored) return stored;
   const letGo = holdRecording(recording.id);
   try {
     const scan = await services.detector.scanVideo(recording.fileUri, {find: ['plates']}, options);
-    await savePlateScan(services, recording.id, scan);
-    return scan;
+    // Another scan may have finished first, and the user may have corrected it since.
+    const earlier = await loadPlateScan(services, recording.id);
+    if (!earlier) await savePlateScan(services, recording.id, scan);
+    return earlier ?? scan;
   } finally {
     letGo();
   }

@@ -1,0 +1,87 @@
+import {randomUUID} from 'expo-crypto';
+import {t} from 'i18next';
+import {describeJobError} from '../describeJobError';
+import {confirm} from '../dialogStore';
+import {
+  clips,
+  deleteClips,
+  deleteRecording,
+  holdRecording,
+  recordings,
+  thumbnailUri,
+} from '../libraryStore';
+import {notify} from '../notify';
+import {inTurn} from './filing';
+
+const isWhole = clip => clip.id === clip.recordingId;
+
+export const isProtected = (clip, recording) => clip.isViolation || recording.protected;
+
+/** Resolves to whether `action` succeeded, having told the user if it did not. */
+export async function attempt(action) {
+  try {
+    await action();
+    return true;
+  } catch (error) {
+    notify(
+      error.code === 'diskFull' ? describeJobError(error) : t('videos.actionFailed'),
+      'danger',
+    );
+    return false;
+  }
+}
+
+/** Protects the recordings behind some clips from clean-up, or lets them go. */
+export const setProtected = (chosen, isKept) =>
+  attempt(async () => {
+    for (const {recordingId} of chosen) await recordings.update(recordingId, {protected: isKept});
+    notify(t(isKept ? 'videos.nowProtected' : 'videos.nowUnprotected'));
+  });
+
+async function shareClip({files, remuxer, sharing}, clip) {
+  const {fileUri} = recordings.get(clip.recordingId);
+  if (isWhole(clip)) return sharing.share(fileUri);
+  // The receiving app may read the cut long after the sheet has closed, so it stays until launch.
+  const outputUri = files.tempUri(`${randomUUID()}/kerbsight-clip.mp4`);
+  await remuxer.copyToMp4(fileUri, {outputUri, fromSec: clip.startSec, toSec: clip.endSec});
+  return sharing.share(outputUri);
+}
+
+/** Opens the share sheet for each clip in turn. */
+export const shareClips = (services, chosen) =>
+  attempt(async () => {
+    for (const clip of chosen) {
+      const letGo = holdRecording(clip.recordingId);
+      await shareClip(services, clip).finally(letGo);
+    }
+  });
+
+function deletionWarning(chosen) {
+  const ids = new Set(chosen.map(({id}) => id));
+  const alsoLost = clips.all().filter(clip => ids.has(clip.recordingId) && !ids.has(clip.id));
+  const kept = chosen.filter(clip => isProtected(clip, recordings.get(clip.recordingId)));
+  return [
+    kept.length > 0 && t('videos.delete.protected', {count: kept.length}),
+    alsoLost.length > 0 && t('videos.delete.clips', {count: alsoLost.length}),
+    t(chosen.some(isWhole) ? 'videos.delete.text' : 'videos.delete.recordingStays'),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** Asks, then deletes clips; a whole clip takes its recording along. Resolves to whether it did. */
+export async function confirmDelete(services, chosen) {
+  const agreed = await confirm({
+    title: t('videos.delete.title', {count: chosen.length}),
+    text: deletionWarning(chosen),
+    confirmTitle: t('common.delete'),
+    danger: true,
+  });
+  const deleteAll = async () => {
+    for (const clip of chosen) {
+      await services.files.remove(thumbnailUri(clip));
+      await (isWhole(clip) ? deleteRecording(services, clip.id) : deleteClips([clip.id]));
+    }
+  };
+  return agreed && attempt(() => inTurn(deleteAll));
+}
