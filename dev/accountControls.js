@@ -9,14 +9,13 @@ export const useAccount = createControls('account', {
 });
 
 /**
- * `result` is how the next purchase ends. `subscription` is the plan that the store account holds,
- * until `endsAt` if that is set; `pending` is a plan whose payment awaits approval.
+ * `result` is how the next purchase ends. `subscription` is the plan that the store account holds
+ * and `standing` its state; `endsAt` overrides its end. `download` is how the app was first got.
  */
 export const useBilling = createControls('billing', {
   result: 'success',
   subscription: 'none',
+  standing: 'renewing',
   endsAt: null,
-  autoRenew: true,
-  pending: null,
   download: 'free',
 });

@@ -6,12 +6,13 @@ const LONGEST_WAIT_MS = 15 * 60 * 1000;
 
 /**
  * Everything that grants VIP, cached so that it works offline. Those with a `userId` came from the
- * account; the others belong to this phone's store account. `checkedAt` moves as time passes.
+ * account; the others belong to this phone's store account. `unlinkedProof` proves a paid download
+ * that no account has been given yet. `checkedAt` moves as time passes.
  */
 export const useEntitlements = createPersistedStore(
   'entitlements',
-  {entitlements: [], checkedAt: 0},
-  {partialize: ({entitlements}) => ({entitlements})},
+  {entitlements: [], unlinkedProof: null, checkedAt: 0},
+  {partialize: ({entitlements, unlinkedProof}) => ({entitlements, unlinkedProof})},
 );
 
 export const useIsVip = () => useEntitlements(({entitlements}) => isVip(entitlements));

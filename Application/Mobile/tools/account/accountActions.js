@@ -26,7 +26,16 @@ export async function signIn(services, provider) {
   refreshAccount(services);
 }
 
+/** Resolves to false if the session had ended, so that the user must sign in again to delete. */
 export async function deleteAccount(services) {
-  await callApi(services, {method: 'delete', url: '/me', timeout: PROVIDER_TIMEOUT_MS});
+  try {
+    // An earlier try may have worked although its answer was lost: only this call can tell.
+    await callApi(services, {url: '/me'});
+    await callApi(services, {method: 'delete', url: '/me', timeout: PROVIDER_TIMEOUT_MS});
+  } catch (error) {
+    if (error.code === 'unauthorized') return false;
+    if (error.code !== 'notFound') throw error;
+  }
   await closeSession(services);
+  return true;
 }

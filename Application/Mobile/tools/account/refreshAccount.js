@@ -1,6 +1,7 @@
 import {callApi, expireSession} from '../api';
 import {setAccountEntitlements} from '../entitlementStore';
 import {currentUser, useSession} from '../sessionStore';
+import {linkLegacyPurchase} from './legacyPurchase';
 import {newestWins} from './newestWins';
 import {syncQuota} from './quotaSync';
 
@@ -29,6 +30,7 @@ export async function refreshAccount(services) {
   const [account] = await Promise.allSettled([
     keepAccount(fetchAccount(services)),
     syncQuota(services),
+    linkLegacyPurchase(services),
   ]);
   const deletedElsewhere = account.reason?.code === 'notFound' && currentUser()?.id === user.id;
   if (deletedElsewhere) await expireSession(services);
