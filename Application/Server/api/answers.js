@@ -1,6 +1,7 @@
 // The records that the API returns. The tests hold every answer against these.
 import {hoursSchema, SPOT_STATUSES, spotChangesSchema} from '@kerbsight/rules';
 import {z} from 'zod';
+import {ERRORS} from '../errors.js';
 
 export const id = z.guid();
 export const date = z.iso.datetime();
@@ -81,3 +82,12 @@ export const Report = record({
   status: z.enum(['open', 'resolved', 'dismissed']),
   createdAt: date,
 }).meta({id: 'Report'});
+
+export const Failure = record({
+  error: record({
+    code: z.enum(Object.keys(ERRORS)),
+    message: text,
+    fields: z.record(text, text).optional(),
+    details: z.looseObject({}).optional(),
+  }),
+});
