@@ -13,7 +13,8 @@ const EMPTY_BATTERY_SEGMENT_SEC = 30;
 // A file that ends this much before its time was ended by the system, as it does for a call.
 const EARLY_END_SEC = 2;
 // A crash is several jolts.
-const SAME_MOMENT_MS = 3000;
+const SAME_MOMENT_MS = 1500;
+const WITHOUT_MICROPHONE = {muted: true, isMicrophoneBusy: true};
 
 /**
  * The dashcam's state machine: idle → starting → recording ⇄ interrupted → stopping → idle. It is
@@ -44,15 +45,16 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
 
   function reopenCamera(changes) {
     camera = null;
-    if (run) run.waitTicks = TICKS.cameraOpening;
+    if (run) Object.assign(run, {waitTicks: TICKS.cameraOpening, hasNewSetup: false});
     set(({cameraKey}) => ({cameraKey: cameraKey + 1, setup: {...wanted, ...changes}}));
   }
 
   function interrupt(problem) {
     if (!isRunning()) return;
     if (get().status !== 'interrupted') announce(problem);
-    if (get().status !== 'interrupted' || obstacle())
-      {set({status: 'interrupted', problem: obstacle() || problem});}
+    if (get().status !== 'interrupted' || obstacle()) {
+      set({status: 'interrupted', problem: obstacle() || problem});
+    }
     camera = null;
     run.waitTicks = TICKS.retry;
     capture?.close();
@@ -73,8 +75,12 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
   function endSegment({uri, failed}) {
     const {isClosing, maxSec} = capture;
     const isEarly = run.trip.endSegment(uri) < maxSec - EARLY_END_SEC;
+    const isCallGoingOn = !uri && run.wasSilent && camera;
     capture = null;
+    run.wasSilent = uri && get().setup.isMicrophoneBusy;
+    run.falseStarts = uri ? 0 : run.falseStarts + 1;
     if (!isRunning()) run.onClosed();
+    else if (isCallGoingOn) reopenCamera(WITHOUT_MICROPHONE);
     else if (failed) interrupt('camera');
     else if (isEarly && !isClosing) interrupt('call');
     else if (camera && !shallow(get().setup, wanted)) reopenCamera();
@@ -100,9 +106,9 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     if (finding === 'stalled') interrupt('stall');
     if (finding !== 'writing' || !capture || capture.isClosing) return;
     if (isNew) run.trip.save();
-    if (get().status === 'interrupted')
-      {announce(get().setup.muted === wanted.muted ? 'resumed' : 'resumedSilent');}
-    run.retries = 0;
+    if (get().status === 'interrupted') {
+      announce(get().setup.muted === wanted.muted ? 'resumed' : 'resumedSilent');
+    }
     set({status: 'recording', problem: null});
   }
 
@@ -126,8 +132,8 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
       followSetup();
       watchCapture();
     } else if (!obstacle() && --run.waitTicks <= 0) {
-      // A call keeps the microphone, so every second try is made without it.
-      if (status === 'interrupted') reopenCamera({muted: wanted.muted || ++run.retries % 2 === 0});
+      // A call keeps the microphone, so a camera that will not start is tried without it.
+      if (status === 'interrupted') reopenCamera(run.falseStarts % 2 === 1 && WITHOUT_MICROPHONE);
       else interrupt('camera');
     }
     if (isRunning() && ++run.ticks % TICKS.tidy === 0) tidy();
@@ -135,7 +141,7 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
 
   async function start() {
     if (run) return;
-    const thisRun = {ticks: 0, retries: 0, waitTicks: TICKS.cameraOpening};
+    const thisRun = {ticks: 0, falseStarts: 0, waitTicks: TICKS.cameraOpening};
     run = thisRun;
     if (get().problem && !camera) reopenCamera();
     set({status: 'starting', problem: null, elapsedSec: 0});
@@ -191,10 +197,12 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     /** `kind` is moment or impact. Resolves to whether the protection is stored already. */
     async saveMoment(kind) {
       const {moment, status} = get();
-      if (!isRunning() || !run.trip || clock.now() - moment?.at < SAME_MOMENT_MS) return false;
+      const isRepeat = moment?.kind === kind;
+      if (!isRunning() || !run.trip || (isRepeat && clock.now() - moment.at < SAME_MOMENT_MS))
+        {return false;}
       run.trip.addMoment(kind, {interrupted: status === 'interrupted'});
       set({moment: {kind, at: clock.now()}});
-      announce(kind);
+      if (kind === 'moment' || !isRepeat) announce(kind);
       return run.trip.save();
     },
 

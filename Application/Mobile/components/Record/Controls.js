@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {target} from '../../constants/theme';
+import {useRecorderSettings} from '../../tools/recorder/recorderSettings';
+import IconButton from '../Common/IconButton';
+import RecordButton from './RecordButton';
+
+/** The record button between mute and dim. */
+export default function Controls({landscape, onDim, ...button}) {
+  const {t} = useTranslation();
+  const muted = useRecorderSettings(settings => settings.muted);
+  return (
+    <View style={[styles.controls, !landscape && styles.across]}>
+      <IconButton
+        icon={muted ? 'microphone-slash' : 'microphone'}
+        label={t(muted ? 'record.unmute' : 'record.mute')}
+        size={target.driving}
+        active={muted}
+        onPress={() => useRecorderSettings.setState({muted: !muted})}
+      />
+      <RecordButton {...button} />
+      <IconButton icon="moon" label={t('record.dim')} size={target.driving} onPress={onDim} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {alignItems: 'center', justifyContent: 'space-around'},
+  across: {flexDirection: 'row'},
+});

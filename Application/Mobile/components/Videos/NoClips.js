@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import StateView from '../Common/StateView';
+
+const ICONS = {all: 'film', flagged: 'flag', protected: 'lock', search: 'magnifying-glass'};
+
+export default function NoClips({view: {filter, query}}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const reason = query ? 'search' : filter;
+  const record = {
+    title: t('record.title'),
+    icon: 'video',
+    onPress: () => navigation.navigate('Record'),
+  };
+  return (
+    <StateView
+      icon={ICONS[reason]}
+      title={t(`videos.empty.${reason}.title`)}
+      text={t(`videos.empty.${reason}.text`)}
+      action={reason === 'all' && record}
+    />
+  );
+}
