@@ -53,6 +53,16 @@ module.exports = {
     'expo-sensors',
     'expo-video',
     'expo-web-browser',
+    [
+      './modules/billing/app.plugin',
+      {products: {month: `${ID}.vip.month`, quarter: `${ID}.vip.quarter`, year: `${ID}.vip.year`}},
+    ],
+    [
+      './modules/wechat/app.plugin',
+      {appId: process.env.WECHAT_APP_ID, universalLink: process.env.WECHAT_UNIVERSAL_LINK},
+    ],
+    './plugins/withMapApps',
     './plugins/withPages',
+    './plugins/withRecorder',
   ],
 };

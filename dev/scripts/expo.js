@@ -3,11 +3,12 @@ import {createRequire} from 'node:module';
 import {fileURLToPath} from 'node:url';
 
 const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const PREVIEW = fileURLToPath(new URL('..', import.meta.url));
 
-/** Runs the Expo CLI on the preview project, offline, so that it contacts nobody. */
-export const spawnExpo = (args, {env, stdio}) =>
+/** Runs the Expo CLI offline, so that it contacts nobody. */
+export const spawnExpo = (args, {cwd = PREVIEW, env, stdio}) =>
   spawn(process.execPath, [cli, ...args], {
-    cwd: fileURLToPath(new URL('..', import.meta.url)),
+    cwd,
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',

@@ -38,11 +38,20 @@ async function list(uri) {
   return entries;
 }
 
+/** The panel's figure less the recordings, so that recording uses space up and clean-up frees it. */
+async function freeBytes() {
+  const recorded = (await orIfMissing(list('recordings'), [])).reduce(
+    (sum, {size}) => sum + size,
+    0,
+  );
+  return Math.max(0, useDevice.getState().freeGb * 1e9 - recorded);
+}
+
 export const files = {
   cacheUri,
   tempUri: name => cacheUri(`temp/${name}`),
   clearTemp: () => remove(cacheUri('temp')),
-  freeBytes: async () => useDevice.getState().freeGb * 1e9,
+  freeBytes,
   size: async uri => (await orIfMissing(fileAt(uri)))?.size ?? null,
   list: uri => orIfMissing(list(uri), []),
   remove,

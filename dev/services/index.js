@@ -1,4 +1,5 @@
 export * from './PageHost';
+export * from './TimeInput';
 export * from './apple';
 export * from './battery';
 export * from './billing';

@@ -2,13 +2,18 @@ import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {colors} from '../constants/theme';
 import {useSettings} from '../tools/settingsStore';
+import About from './About';
+import DeviceCheck from './DeviceCheck';
 import features from './Main/features';
 import Tabs from './Main/Tabs';
 import Settings from './Settings';
 import Welcome from './Welcome';
 
 const Stack = createNativeStackNavigator();
-const SCREENS = Object.assign({Settings}, ...features.map(feature => feature.screens));
+const SCREENS = Object.assign(
+  {Settings, DeviceCheck, About},
+  ...features.map(feature => feature.screens),
+);
 
 const theme = {
   ...DarkTheme,

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useSettings} from '../tools/settingsStore';
 import ChoiceRow from './Common/ChoiceRow';
+import Row from './Common/Row';
 import Screen from './Common/Screen';
 import Section from './Common/Section';
 import features from './Main/features';
 
-export default function Settings() {
+export default function Settings({navigation}) {
   const {t} = useTranslation();
   const language = useSettings(settings => settings.language);
   return (
@@ -24,6 +25,18 @@ export default function Settings() {
             {value: 'en', label: 'English'},
             {value: 'zh', label: '简体中文'},
           ]}
+        />
+        <Row
+          icon="stethoscope"
+          title={t('settings.check.title')}
+          subtitle={t('settings.check.hint')}
+          onPress={() => navigation.navigate('DeviceCheck')}
+        />
+        <Row
+          icon="circle-info"
+          title={t('settings.about.title')}
+          subtitle={t('settings.about.hint')}
+          onPress={() => navigation.navigate('About')}
         />
       </Section>
     </Screen>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSettings} from '../tools/settingsStore';
 import AppText from './Common/AppText';
 import Button from './Common/Button';
+import LegalLinks from './Common/LegalLinks';
 import Logo from './Common/Logo';
 import Row from './Common/Row';
 import Screen from './Common/Screen';
@@ -10,7 +11,7 @@ import Section from './Common/Section';
 
 const POINTS = {record: 'video', private: 'shield-halved', reference: 'scale-balanced'};
 
-export default function Welcome({navigation}) {
+export default function Welcome() {
   const {t} = useTranslation();
   return (
     <Screen
@@ -19,16 +20,7 @@ export default function Welcome({navigation}) {
       title={t('common.appName')}
       footer={
         <>
-          <View style={styles.links}>
-            {['terms', 'privacy'].map(document => (
-              <Button
-                key={document}
-                variant="plain"
-                title={t(`home.welcome.${document}`)}
-                onPress={() => navigation.navigate('Legal', {document})}
-              />
-            ))}
-          </View>
+          <LegalLinks />
           <AppText variant="caption" centred>
             {t('home.welcome.consent')}
           </AppText>
@@ -57,5 +49,4 @@ export default function Welcome({navigation}) {
 
 const styles = StyleSheet.create({
   mark: {alignItems: 'center', flexGrow: 1, justifyContent: 'center'},
-  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -8},
 });

@@ -1,6 +1,7 @@
-import {toByteArray} from 'base64-js';
+import {fromByteArray, toByteArray} from 'base64-js';
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {readAsStringAsync} from 'expo-file-system/legacy';
+import {codedError} from '../tools/codedError';
 
 // A uri with no scheme is relative to the app's documents, whose address iOS changes on updates.
 const partsOf = uri => (/^[a-z]+:/i.test(uri) ? [uri] : [Paths.document, uri]);
@@ -10,6 +11,8 @@ const cacheUri = path => Paths.join(Paths.cache, path);
 
 const NO_SPACE = /ENOSPC|no space left|enough space/i;
 const NEARLY_FULL_BYTES = 50e6;
+// Android's native base64 reader takes its position as a 32-bit integer.
+const LAST_NATIVE_POSITION = 2 ** 31 - 1;
 
 /** Runs `write` on a file whose folder exists, and names a full disk as the cause if it is. */
 async function writing(uri, write) {
@@ -20,7 +23,7 @@ async function writing(uri, write) {
   } catch (cause) {
     // iOS words its errors in the user's language, so the free space is asked as well.
     if (!NO_SPACE.test(cause.message) && Paths.availableDiskSpace > NEARLY_FULL_BYTES) throw cause;
-    throw Object.assign(new Error('The disk is full.', {cause}), {code: 'diskFull'});
+    throw codedError('diskFull', {cause});
   }
 }
 
@@ -33,6 +36,9 @@ function atOffset(file, mode, offset, work) {
     handle.close();
   }
 }
+
+const readBytes = async (uri, start, end) =>
+  atOffset(fileAt(uri), FileMode.ReadOnly, start, handle => handle.readBytes(end - start));
 
 const writeBytes = (uri, position, bytes) =>
   writing(uri, file => {
@@ -51,6 +57,7 @@ export const files = {
   clearTemp: () => remove(cacheUri('temp')),
   freeBytes: async () => Paths.availableDiskSpace,
   remove,
+  readBytes,
   writeBytes,
 
   async size(uri) {
@@ -69,12 +76,15 @@ export const files = {
     }));
   },
 
-  readBytes: async (uri, start, end) =>
-    atOffset(fileAt(uri), FileMode.ReadOnly, start, handle => handle.readBytes(end - start)),
-
   // Hermes is slow at base64, so ranges are converted natively wherever the library can.
-  readRange: (uri, start, end) =>
-    readAsStringAsync(fileAt(uri).uri, {encoding: 'base64', position: start, length: end - start}),
+  readRange: async (uri, start, end) =>
+    start <= LAST_NATIVE_POSITION
+      ? readAsStringAsync(fileAt(uri).uri, {
+          encoding: 'base64',
+          position: start,
+          length: end - start,
+        })
+      : fromByteArray(await readBytes(uri, start, end)),
 
   writeRange: (uri, position, base64) =>
     position > 0 && position === fileAt(uri).size

@@ -1,5 +1,6 @@
 import {FREE_USES_PER_MONTH, quotaMonth, usesLeft} from '@kerbsight/rules';
 import {randomUUID} from 'expo-crypto';
+import {codedError} from './codedError';
 import {isVipNow} from './entitlementStore';
 import {createPersistedStore} from './persistedStore';
 
@@ -44,7 +45,7 @@ export function raiseUses(month, used, userId) {
  */
 export async function withUse(job, costsUse = () => true) {
   if (isVipNow()) return job();
-  if (!canUse()) throw Object.assign(new Error('No free use is left.'), {code: 'noUsesLeft'});
+  if (!canUse()) throw codedError('noUsesLeft');
   const month = thisMonth();
   reserve(1);
   try {

@@ -1,17 +1,20 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {space} from '../../constants/theme';
+import {space, surface} from '../../constants/theme';
 import {useIsVip} from '../../tools/entitlementStore';
+import {findClips} from '../../tools/library/listing';
 import {clips, recordings} from '../../tools/libraryStore';
 import {notify} from '../../tools/notify';
 import {useUsesLeft} from '../../tools/quotaStore';
 import {useServices} from '../../tools/ServicesContext';
 import AppText from '../Common/AppText';
 import Banner from '../Common/Banner';
+import ClipSummary from '../Common/ClipSummary';
 import Section from '../Common/Section';
 import StateView from '../Common/StateView';
 import SwitchRow from '../Common/SwitchRow';
+import Touchable from '../Common/Touchable';
 import useQuotaGate from '../Common/useQuotaGate';
 
 const ICONS = {plates: 'car-rear', faces: 'user-secret'};
@@ -36,13 +39,11 @@ export default function ChooseSource({find, onFindChange, onFile, onClip}) {
   const {picker} = useServices();
   const mayUse = useQuotaGate();
   const [picking, setPicking] = useState(false);
-  const byId = recordings.use(table => table.byId);
+  const recordingsById = recordings.use(table => table.byId);
+  const clipsById = clips.use(table => table.byId);
   const newestFirst = useMemo(
-    () =>
-      Object.values(byId)
-        .filter(({id}) => clips.get(id))
-        .sort((a, b) => (a.startedAt < b.startedAt ? 1 : -1)),
-    [byId],
+    () => findClips({clipsById, recordingsById}),
+    [clipsById, recordingsById],
   );
   const [main] = find;
   const other = main === 'plates' ? 'faces' : 'plates';
@@ -63,8 +64,10 @@ export default function ChooseSource({find, onFindChange, onFile, onClip}) {
     <FlatList
       data={newestFirst}
       contentContainerStyle={styles.list}
-      renderItem={({item}) => (
-        <AppText onPress={async () => (await mayUse()) && onClip(item.id)}>{item.id}</AppText>
+      renderItem={({item: {clip, recording}}) => (
+        <Touchable onPress={async () => (await mayUse()) && onClip(clip.id)} style={styles.clip}>
+          <ClipSummary clip={clip} recording={recording} />
+        </Touchable>
       )}
       ListHeaderComponent={
         <View style={styles.head}>
@@ -96,5 +99,6 @@ export default function ChooseSource({find, onFindChange, onFile, onClip}) {
 
 const styles = StyleSheet.create({
   list: {gap: space.sm, padding: space.lg, paddingTop: space.xs},
+  clip: {...surface, flexDirection: 'row', padding: space.sm},
   head: {gap: space.lg},
 });

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import {randomUUID} from 'expo-crypto';
+import {codedError} from '../codedError';
 import {withUse} from '../quotaStore';
 import {createRecordTable} from '../recordTable';
 
@@ -13,8 +14,6 @@ export const blurJobs = createRecordTable(
   job => typeof job.status === 'string' && typeof job.createdAt === 'string',
 );
 
-const refusal = code => Object.assign(new Error(code), {code});
-
 /** Marks the jobs that a kill cut short as failed, and forgets old ones. Resolves to how many were cut. */
 export async function settleBlurJobs() {
   await blurJobs.load();
@@ -27,8 +26,9 @@ export async function settleBlurJobs() {
 
 async function checkRoom({files}, source, {fromSec = 0, toSec = source.durationSec}) {
   const share = source.type === 'video' ? (toSec - fromSec) / source.durationSec : 1;
-  if ((await files.freeBytes()) < COPIES * share * (await files.size(source.uri)))
-    {throw refusal('diskFull');}
+  if ((await files.freeBytes()) < COPIES * share * (await files.size(source.uri))) {
+    throw codedError('diskFull');
+  }
 }
 
 /**
@@ -52,12 +52,12 @@ export async function runBlurJob(services, {source, mode, edit}, options) {
     createdAt,
   });
   try {
-    if (!(await photoLibrary.requestAccess())) throw refusal('photosRefused');
+    if (!(await photoLibrary.requestAccess())) throw codedError('photosRefused');
     await checkRoom(services, source, edit);
     const outputUri = await withUse(async () => {
       await blurJobs.update(id, {status: 'running'});
       await media.exportMasked(source.uri, {...edit, outputUri: uri}, options);
-      if (options.signal.aborted) throw refusal('cancelled');
+      if (options.signal.aborted) throw codedError('cancelled');
       return photoLibrary.save(uri);
     });
     await blurJobs.update(id, {status: 'done', outputUri});

@@ -42,7 +42,7 @@ export function reviewReducer(state, action) {
         ? {tracks: past[past.length - 1], past: past.slice(0, -1), gesture: null}
         : state;
     case 'found':
-      return throughout(state, step => [...step, ...action.tracks]);
+      return throughout(state, step => [...action.tracks, ...step]);
     case 'followed': {
       const followed = {...action.track, samples: action.samples, unfollowed: false};
       return throughout(state, step =>

@@ -26,7 +26,7 @@ function drawBars(bars, xOf) {
   return Object.entries(paths);
 }
 
-function Playhead({playback, fromSec, toSec, dpPerSec, onSeek}) {
+function Playhead({playback, fromSec, toSec, dpPerSec, onSeek, style}) {
   const {t} = useTranslation();
   const sec = clamp(usePlayhead(playback), fromSec, toSec);
   return (
@@ -38,7 +38,7 @@ function Playhead({playback, fromSec, toSec, dpPerSec, onSeek}) {
       x={(sec - fromSec) * dpPerSec - target.normal / 2}
       dpPerSec={dpPerSec}
       onChange={onSeek}>
-      <View style={styles.needle} />
+      <View style={style} />
     </TimeHandle>
   );
 }
@@ -68,9 +68,17 @@ export default function Timeline({playback, fromSec = 0, toSec, bars}) {
     <GestureDetector gesture={scrub} touchAction="pan-y">
       <View
         testID="timeline"
-        style={styles.timeline}
+        style={[styles.timeline, paths.length > 0 && styles.laned]}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         <Svg width={width} height={target.normal}>
+          {paths.length === 0 && (
+            <Path
+              d={`M2 ${target.normal / 2}H${width - 2}`}
+              stroke={colors.border}
+              strokeWidth={4}
+              strokeLinecap="round"
+            />
+          )}
           {paths.map(([color, d]) => (
             <Path key={color} d={d} stroke={color} strokeWidth={4} strokeLinecap="round" />
           ))}
@@ -81,6 +89,7 @@ export default function Timeline({playback, fromSec = 0, toSec, bars}) {
           toSec={toSec}
           dpPerSec={dpPerSec}
           onSeek={seek}
+          style={paths.length > 0 ? styles.needle : styles.knob}
         />
       </View>
     </GestureDetector>
@@ -88,7 +97,15 @@ export default function Timeline({playback, fromSec = 0, toSec, bars}) {
 }
 
 const styles = StyleSheet.create({
-  timeline: {backgroundColor: colors.raised, borderRadius: radius.sm, height: target.normal},
+  timeline: {height: target.normal},
+  laned: {backgroundColor: colors.raised, borderRadius: radius.sm},
+  knob: {
+    backgroundColor: colors.text,
+    borderRadius: radius.pill,
+    height: 16,
+    marginTop: 14,
+    width: 16,
+  },
   needle: {
     backgroundColor: colors.text,
     borderColor: surface.backgroundColor,
