@@ -29,10 +29,10 @@ export function manageView(map, cities, onMove) {
   report();
 
   return {
-    view({centre = map.getCenter(), zoom = map.getZoom(), jump}) {
+    view({centre = map.getCenter(), zoom = map.getZoom(), jump, lift = 0}) {
       // Gliding to somewhere off the screen would load every tile on the way.
       const animate = !jump && map.getBounds().contains(centre);
-      map.easeTo({center: centre, zoom, animate});
+      map.easeTo({center: centre, zoom, animate, offset: [0, -lift]});
     },
     fit({box: {west, south, east, north}}) {
       map.fitBounds([west, south, east, north], {...FIT, animate: false});

@@ -1,0 +1,62 @@
+import {distanceMetres} from '@kerbsight/rules';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {space} from '../../constants/theme';
+import {navigateTo} from '../../tools/parking/navigateTo';
+import {useServices} from '../../tools/ServicesContext';
+import Button from '../Common/Button';
+import MapButtons from './MapButtons';
+import MapOverlay from './MapOverlay';
+import SpotMap from './SpotMap';
+import SpotRow from './SpotRow';
+
+/** The map with its buttons, or with the card of the tapped spot. It stays open under the list. */
+export default function MapPane({parking}) {
+  const {t} = useTranslation();
+  const services = useServices();
+  const {camera, listed, position, selected} = parking;
+
+  function select(id) {
+    Keyboard.dismiss();
+    parking.select(id);
+    const spot = parking.spots.find(each => each.id === id);
+    // Brought to the middle, where its card does not cover it.
+    if (spot) camera.setMove({type: 'view', centre: {lat: spot.lat, lng: spot.lng}, lift: 70});
+  }
+
+  return (
+    <View aria-hidden={listed} inert={listed} style={styles.pane}>
+      <SpotMap
+        initial={camera.initial}
+        move={camera.move}
+        pins={parking.pins}
+        selectedId={selected?.id}
+        position={position}
+        onMoved={camera.onMoved}
+        onTap={select}
+      />
+      <MapOverlay>
+        {selected ? (
+          <SpotRow
+            spot={selected}
+            metres={position ? distanceMetres(position, selected) : undefined}
+            now={parking.now}>
+            <Button
+              icon="diamond-turn-right"
+              title={t('parking.navigate')}
+              onPress={() => navigateTo(services, selected)}
+              style={styles.navigate}
+            />
+          </SpotRow>
+        ) : (
+          <MapButtons position={position} onMove={camera.setMove} onFound={parking.centreOn} />
+        )}
+      </MapOverlay>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: {flex: 1},
+  navigate: {margin: space.md, marginTop: 0},
+});

@@ -1,0 +1,109 @@
+import {boxContains} from '@kerbsight/rules';
+import {useIsFocused} from '@react-navigation/native';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {toPins} from '../../tools/parking/describeSpot';
+import {boxOf, freeAt, searchSpots} from '../../tools/parking/findSpots';
+import {useMapMemory} from '../../tools/parking/spotCache';
+import {expireAreas, viewAround} from '../../tools/parking/spotSync';
+import useAreaSync from './useAreaSync';
+import useCachedSpots from './useCachedSpots';
+import useMinute from './useMinute';
+import usePosition from './usePosition';
+
+export const STREET_ZOOM = 15;
+const SPOT_ZOOM = 17;
+
+/** Where the map looks. It goes to the first GPS fix, unless the user has moved it by then. */
+function useCamera(position) {
+  const [initial] = useState(() => useMapMemory.getState().camera ?? {zoom: STREET_ZOOM});
+  const [shown, setShown] = useState(null);
+  const [move, setMove] = useState();
+  const [steered, setSteered] = useState(false);
+  if (position && !steered && !move)
+    {setMove({type: 'view', centre: position, zoom: STREET_ZOOM, jump: true});}
+
+  // Until the map has drawn, and if it cannot, the list works from the phone's position.
+  const centre = shown ? null : (position ?? initial.centre);
+  const view = useMemo(() => shown ?? (centre && viewAround(centre)), [shown, centre]);
+
+  function onMoved(next) {
+    setShown(next);
+    if (next.byUser) setSteered(true);
+    useMapMemory.setState({camera: {centre: next.centre, zoom: next.zoom}});
+  }
+  return {initial, view, move, setMove, steered, setSteered, onMoved};
+}
+
+/** The state of the Parking tab. `wanted` is a spot that another screen asks it to show. */
+export default function useParking(wanted) {
+  const {i18n} = useTranslation();
+  const focused = useIsFocused();
+  const all = useCachedSpots();
+  const now = useMinute();
+  const position = usePosition({ask: true});
+  const camera = useCamera(position);
+  const sync = useAreaSync(camera.view);
+  const [listed, setListed] = useState(false);
+  const [query, setQuery] = useState('');
+  const [onlyFree, setOnlyFree] = useState(false);
+  const [selectedId, select] = useState(null);
+  const {view, setMove, setSteered} = camera;
+
+  const settledQuery = useDeferredValue(query);
+  const spots = useMemo(() => {
+    const found = searchSpots(all ?? [], settledQuery);
+    return onlyFree ? found.filter(freeAt(now)) : found;
+  }, [all, settledQuery, onlyFree, now]);
+  const pins = useMemo(
+    () => (listed ? undefined : toPins(spots, now, i18n.language)),
+    [listed, spots, now, i18n.language],
+  );
+
+  useEffect(() => {
+    if (!focused) expireAreas();
+  }, [focused]);
+
+  useEffect(() => {
+    if (!wanted) return;
+    setListed(false);
+    select(wanted.id);
+    setMove({type: 'view', centre: wanted, zoom: SPOT_ZOOM, jump: true});
+  }, [wanted, setMove]);
+
+  // A driver who looks at another part of town wants the spots nearest to that.
+  const fromMe = position !== null && (!camera.steered || boxContains(view.box, position));
+
+  return {
+    ...{
+      all,
+      spots,
+      pins,
+      now,
+      position,
+      camera,
+      sync,
+      listed,
+      query,
+      onlyFree,
+      setOnlyFree,
+      select,
+      fromMe,
+    },
+    origin: fromMe ? position : view?.centre,
+    selected: useMemo(() => spots.find(spot => spot.id === selectedId), [spots, selectedId]),
+    search(text) {
+      setQuery(text);
+      if (text) setListed(true);
+    },
+    showList: () => setListed(true),
+    showMap() {
+      setListed(false);
+      if (query && spots.length > 0) setMove({type: 'fit', box: boxOf(spots)});
+    },
+    centreOn(centre) {
+      setSteered(false);
+      setMove({type: 'view', centre, zoom: Math.max(STREET_ZOOM, view?.zoom ?? 0)});
+    },
+  };
+}
