@@ -1,21 +1,18 @@
 // Follows a hand-drawn box from the frame it was drawn on, backwards and forwards, by its pixels.
 import {openVideo} from '../media/openVideo.js';
 import {createFollower} from '../tracking/follower.js';
-import {createGreyReader, MIN_FOLLOW_GAP_SEC} from '../tracking/greyFrame.js';
 import {isGone} from '../tracking/path.js';
 import {samplesOf} from '../tracking/samples.js';
+import {snapshotsOf} from '../tracking/snapshots.js';
 
 const RULES = {context: [1.15, 1.15], minWidth: 4};
 // Video only decodes forwards, so going back takes a stretch at a time. Each second costs 9 MB.
 const STRETCH_SEC = 6;
 
 async function* greyFrames(video, range) {
-  const readGrey = createGreyReader(video);
-  let lastSec = -Infinity;
-  for await (const frame of video.frames(range)) {
-    if (frame.sec - lastSec < MIN_FOLLOW_GAP_SEC) continue;
-    lastSec = frame.sec;
-    yield readGrey(frame);
+  for await (const {grey, close} of snapshotsOf(video, range)) {
+    close();
+    yield grey;
   }
 }
 
@@ -42,7 +39,7 @@ export default async function followBox({uri, box, sec, fromSec = 0, toSec}, job
     const follower = createFollower(start, box, RULES);
     const path = [];
     for await (const frame of frames) {
-      if (frame.sec === start.sec) continue;
+      if (frame.sec > Math.max(sec, endSec)) break;
       doneSec += Math.abs(frame.sec - (path.at(-1) ?? start).sec);
       job.progress(doneSec / (endSec - fromSec));
       path.push(follower.step(frame));
@@ -52,10 +49,10 @@ export default async function followBox({uri, box, sec, fromSec = 0, toSec}, job
   }
 
   try {
-    let start;
-    for await (const frame of video.framesAt([sec])) start = createGreyReader(video)(frame);
+    const onwards = greyFrames(video, {fromSec: sec});
+    const {value: start} = await onwards.next();
+    const after = await follow(start, onwards);
     const before = await follow(start, greyFramesBackwards(video, {fromSec, toSec: start.sec}));
-    const after = await follow(start, greyFrames(video, {fromSec: start.sec, toSec}));
     return samplesOf([...before.reverse(), {sec: start.sec, box}, ...after]);
   } finally {
     video.close();

@@ -76,7 +76,7 @@ export function createFaceWatcher() {
       )
       .filter(track => !surveyed.some(({box}) => overlap(box, boxOf(track)) > SAME_FACE));
     due.forEach(track => (track.lookSec = frame.sec));
-    const seen = await Promise.all(due.map(track => confirmFace(picture, boxOf(track))));
+    const seen = await Promise.all(due.map(track => confirmFace(picture(), boxOf(track))));
     const found = mergeOverlapping([...surveyed, ...seen.filter(Boolean)], SAME_FACE);
     tracker
       .observe(found, track => due.includes(track))

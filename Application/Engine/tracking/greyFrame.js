@@ -4,8 +4,40 @@
 const GREY_PIXELS = 640 * 360;
 const SMALLEST_LEVEL_SIDE = 20;
 
-/** Faster video is followed on every second frame or fewer, and masks move evenly in between. */
-export const MIN_FOLLOW_GAP_SEC = 1 / 40;
+export function greySize({width, height}) {
+  const scale = Math.min(1, Math.sqrt(GREY_PIXELS / (width * height)));
+  const side = length => Math.max(2, Math.round(length * scale));
+  return {width: side(width), height: side(height)};
+}
+
+/** A luma plane of `size` at grey size. Each pixel is the mean of four, spread over its area. */
+export function shrinkPlane({data, offset, stride}, size) {
+  const {width, height} = greySize(size);
+  const taps = (count, length, at) =>
+    Int32Array.from({length: count}, (_, index) => ((index + at) * length) / count);
+  const [lefts, rights] = [0.25, 0.75].map(at => taps(width, size.width, at));
+  const [uppers, lowers] = [0.25, 0.75].map(at => taps(height, size.height, at));
+  const out = new Uint8Array(width * height);
+  for (let y = 0, to = 0; y < height; y++) {
+    const upper = (offset + uppers[y] * stride) | 0;
+    const lower = (offset + lowers[y] * stride) | 0;
+    for (let x = 0; x < width; x++) {
+      const left = lefts[x];
+      const right = rights[x];
+      out[to++] =
+        (data[upper + left] + data[upper + right] + data[lower + left] + data[lower + right]) >> 2;
+    }
+  }
+  return {data: out, width, height};
+}
+
+export function greyOfRgba({data, width, height}) {
+  const out = new Uint8Array(width * height);
+  for (let to = 0, from = 0; to < out.length; to++, from += 4) {
+    out[to] = (2 * data[from] + 5 * data[from + 1] + data[from + 2]) >> 3;
+  }
+  return {data: out, width, height};
+}
 
 function halve({data, width, height}) {
   const half = {width: width >> 1, height: height >> 1};
@@ -29,22 +61,4 @@ export function greyFrame(sec, image, {width, height}) {
     levels.push(halve(levels.at(-1)));
   }
   return {sec, width, height, scale: image.width / width, levels};
-}
-
-/** Returns a function from a decoded frame, `{sec, draw(canvas)}`, to its grey frame. */
-export function createGreyReader(size) {
-  const scale = Math.min(1, Math.sqrt(GREY_PIXELS / (size.width * size.height)));
-  const width = Math.max(2, Math.round(size.width * scale));
-  const height = Math.max(2, Math.round(size.height * scale));
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', {alpha: false, willReadFrequently: true});
-  return frame => {
-    frame.draw(canvas);
-    const rgba = context.getImageData(0, 0, width, height).data;
-    const data = new Uint8Array(width * height);
-    for (let to = 0, from = 0; to < data.length; to++, from += 4) {
-      data[to] = (rgba[from] + 2 * rgba[from + 1] + rgba[from + 2]) >> 2;
-    }
-    return greyFrame(frame.sec, {data, width, height}, size);
-  };
 }

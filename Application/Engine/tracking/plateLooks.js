@@ -12,7 +12,7 @@ const MAX_MODEL_PIXELS = 320 * 224;
 const MAX_ZOOM = 2;
 // What the finder misses at one scale it often finds at another.
 const SCALE_TURNS = [1, 1.35];
-const VEHICLE_GAP_SEC = {searching: 0.3, fruitless: 0.8, plateHeld: 2};
+const VEHICLE_GAP_SEC = {searching: 0.3, fruitless: 0.75, plateHeld: 2};
 const FRUITLESS_LOOKS = 2;
 const PLATE_GAP_SEC = {unconfirmed: 0.3, onVehicle: 0.6, alone: 2};
 const PLATE_MODEL_WIDTH = 72;
@@ -21,7 +21,7 @@ const isHeld = track => track.path.at(-1).held;
 
 const resizeSince = (look, box) => 1 - overlap({...box, x: 0, y: 0}, {...look.box, x: 0, y: 0});
 
-function isVehicleDue(vehicle, box, plates, sec) {
+function isVehicleDue(vehicle, box, plates, hasWaited) {
   const {look, misses} = vehicle;
   if (box.h < MIN_VEHICLE_HEIGHT || box.w < MIN_VEHICLE_HEIGHT / 2 || misses > 1) return false;
   if (!look) return true;
@@ -33,15 +33,15 @@ function isVehicleDue(vehicle, box, plates, sec) {
   // A vehicle that nears, turns or comes into view shows what it did not before.
   const isShowingMore =
     area(box) > area(look.box) && resizeSince(look, box) > (hasPlate ? 0.5 : 0.3);
-  return isShowingMore || sec - look.sec >= gapSec * (box.h < DISTANT_HEIGHT ? 2 : 1);
+  return isShowingMore || hasWaited(look, gapSec * (box.h < DISTANT_HEIGHT ? 2 : 1));
 }
 
-function isPlateDue(plate, sec) {
+function isPlateDue(plate, hasWaited) {
   const {look, sightings, carrier} = plate;
   if (!look || (sightings > 1 && !isHeld(plate))) return true;
   const place = carrier ? 'onVehicle' : 'alone';
   const gapSec = PLATE_GAP_SEC[sightings < 3 ? 'unconfirmed' : place];
-  return sec - look.sec >= gapSec || boxOf(plate).w > look.box.w * (carrier ? 1.12 : 1.3);
+  return hasWaited(look, gapSec) || boxOf(plate).w > look.box.w * (carrier ? 1.12 : 1.3);
 }
 
 function noteLook(track, box, sec) {
@@ -65,10 +65,15 @@ function lookAtPlate(plate, frame) {
 }
 
 /** The looks that are due, closest first: {region, scale}, and `plate` if it is for one track. */
-export const planPlateLooks = ({vehicles, plates, frame}) => [
-  ...plates.filter(plate => isPlateDue(plate, frame.sec)).map(plate => lookAtPlate(plate, frame)),
-  ...vehicles.flatMap(vehicle => {
-    const box = clipTo(boxOf(vehicle), frame);
-    return isVehicleDue(vehicle, box, plates, frame.sec) ? lookAtVehicle(vehicle, box, frame) : [];
-  }),
-];
+export function planPlateLooks({vehicles, plates, frame, isSurvey}) {
+  // Routine looks share the surveys' frames, so that few frames have to be drawn at full size.
+  const hasWaited = (look, gapSec) => isSurvey && frame.sec - look.sec >= gapSec;
+  return [
+    ...plates.filter(plate => isPlateDue(plate, hasWaited)).map(plate => lookAtPlate(plate, frame)),
+    ...vehicles.flatMap(vehicle => {
+      const box = clipTo(boxOf(vehicle), frame);
+      const isDue = isVehicleDue(vehicle, box, plates, hasWaited);
+      return isDue ? lookAtVehicle(vehicle, box, frame) : [];
+    }),
+  ];
+}

@@ -29,7 +29,7 @@ const withoutRepeats = found =>
   found.reduce((kept, one) => (kept.some(other => isSame(one, other)) ? kept : [...kept, one]), []);
 
 async function takeLook(picture, {region, scale, plate}) {
-  const found = await findPlates(picture, {region, scale});
+  const found = await findPlates(picture(), {region, scale});
   return plate ? found.filter(({box}) => overlap(box, boxOf(plate)) > 0.1) : found;
 }
 
@@ -62,12 +62,17 @@ export function createPlateWatcher(vehicleTracker, size, job) {
   const survey = (picture, turn) =>
     findPlates(picture, {size: SURVEY_SIZES[turn % SURVEY_SIZES.length]});
 
-  async function inspect(picture, frame, surveyed = []) {
+  async function inspect(picture, frame, surveyed) {
     const vehicles = vehicleTracker.tracks();
-    const looks = planPlateLooks({vehicles, plates: tracker.tracks(), frame});
+    const looks = planPlateLooks({
+      vehicles,
+      plates: tracker.tracks(),
+      frame,
+      isSurvey: Boolean(surveyed),
+    });
     const seen = await Promise.all(looks.map(look => takeLook(picture, look)));
     const found = withoutRepeats(
-      [...seen.flat(), ...surveyed].filter(({box}) => box.w >= MIN_FOUND_WIDTH),
+      [...seen.flat(), ...(surveyed ?? [])].filter(({box}) => box.w >= MIN_FOUND_WIDTH),
     );
     const places = vehicles
       .filter(track => track.misses < 2)
@@ -76,7 +81,7 @@ export function createPlateWatcher(vehicleTracker, size, job) {
     tracker.observe(found, wasLookedFor).forEach((track, index) => {
       const {box} = found[index];
       const vehicle = vehicleOf(clipTo(box, frame), places);
-      track.views = withView(track.views ?? [], picture, found[index], frame.sec);
+      track.views = withView(track.views ?? [], picture(), found[index], frame.sec);
       track.motion = withSighting(track.motion, {box, vehicleBox: vehicle?.box});
       track.carrier = vehicle?.track;
       if (!vehicle) return;

@@ -4,9 +4,9 @@ import {wholePicture} from '../geometry.js';
 import {centreWeights, likeness, samplePatch} from './patch.js';
 import {findTemplate, takeTemplate} from './template.js';
 
-const STOP_GAP_SEC = 0.15;
+const STOP_GAP_SEC = 0.078;
 // What is in view for less than a gap can go unseen; halving the gaps nearly doubles a scan's time.
-const SURVEY_GAP_SEC = {swinging: 0.15, moving: 0.39, still: 1.45};
+const SURVEY_GAP_SEC = {swinging: 0.19, moving: 0.39, still: 1.45};
 const SWING_LIKENESS = 0.6;
 const CUT_LIKENESS = 0.6;
 const CALM_LIKENESS = 0.9;
@@ -27,8 +27,9 @@ export function isCut(before, after) {
 }
 
 function paceBetween(before, after) {
-  if (!before.some((grey, cell) => Math.abs(grey - after[cell]) > STILL_GREY_LEVELS))
-    {return 'still';}
+  if (!before.some((grey, cell) => Math.abs(grey - after[cell]) > STILL_GREY_LEVELS)) {
+    return 'still';
+  }
   return likeness(before, WEIGHTS, after) < SWING_LIKENESS ? 'swinging' : 'moving';
 }
 

@@ -1,12 +1,17 @@
 // The first pass over a video: from its frames to the tracks of what is in them.
 import {findObjects} from '../detection/findObjects.js';
+import {clamp} from '../geometry.js';
 import {createFaceWatcher} from './faceWatcher.js';
 import {createObjectWatcher} from './objectWatcher.js';
 import {createPlateWatcher} from './plateWatcher.js';
 import {settlePlates} from './settlePlates.js';
 import {stopsOf} from './stops.js';
 
-const OBJECT_SURVEY = {size: 416, minScore: 0.25};
+// At a third of its size, a vehicle near enough for its plate to be read is still found.
+const objectSurveyOf = ({width, height}) => ({
+  size: clamp(Math.max(width, height) / 3, 416, 960),
+  minScore: 0.25,
+});
 // The rest of the progress bar is for reading the plates that are still in view at the end.
 const FRAMES_SHARE = 0.97;
 
@@ -22,7 +27,7 @@ export async function scanTracks(video, {find, fromSec = 0, toSec}, job) {
   const survey = (picture, {startsShot}) =>
     job.stage('survey', async () => {
       turn = startsShot ? 0 : turn + 1;
-      const finding = findObjects(picture, OBJECT_SURVEY);
+      const finding = findObjects(picture, objectSurveyOf(video));
       const [objects, texts, heads] = await Promise.all([
         finding,
         plates?.survey(picture, turn),

@@ -1,54 +1,79 @@
-// Decodes a video into stops: {frames, picture, survey, endsShot, release}. `frames` are the grey
-// frames since the stop before; the last of them is the stop's own, and `picture` is it at full size.
+// Decodes a video into stops: {frames, picture(), survey, endsShot}. `frames` are the grey frames
+// since the stop before. The last is the stop's own, and `picture()` gives that one at full size.
 import {clamp} from '../geometry.js';
-import {createGreyReader, MIN_FOLLOW_GAP_SEC} from './greyFrame.js';
+import {createContext, freeCanvas} from '../media/canvas.js';
+import {drawUpright} from '../media/drawUpright.js';
 import {createSampler, isCut} from './sampling.js';
+import {snapshotsOf} from './snapshots.js';
 
 // Decoding runs this far ahead of tracking, so that the workers always have surveys to get on with.
-const AHEAD_PIXELS = 6 * 1920 * 1080;
-const AHEAD_STOPS = [2, 8];
+const AHEAD_PIXELS = 20 * 1920 * 1080;
+const AHEAD_STOPS = [2, 12];
 
-/** Each frame with whether a shot starts or ends on it, which takes one frame of foresight. */
-async function* framesInShots(video, range) {
-  const readGrey = createGreyReader(video);
+/** Each snapshot with whether a shot starts or ends on it, which takes one frame of foresight. */
+async function* inShots(snapshots) {
   let held;
+  let next;
   try {
-    for await (const frame of video.frames(range)) {
-      if (frame.sec - held?.grey.sec < MIN_FOLLOW_GAP_SEC) continue;
-      const grey = readGrey(frame);
-      const startsShot = !held || isCut(held.grey, grey);
+    for await (next of snapshots) {
+      const startsShot = !held || isCut(held.grey, next.grey);
       if (held) yield {...held, endsShot: startsShot};
-      held?.frame.close();
-      held = {frame: frame.hold(), grey, startsShot};
+      held?.close();
+      held = {...next, startsShot};
     }
     if (held) yield {...held, endsShot: true};
   } finally {
-    held?.frame.close();
+    [held, next].forEach(snapshot => snapshot?.close());
   }
 }
 
-async function* decodeStops(video, range, survey) {
-  const sample = createSampler();
+/** Full-size pictures, drawn only when first asked for, on canvases that are used again. */
+function createPictures(size) {
   const spare = [];
+  const open = new Set();
+  return {
+    add(sample) {
+      let canvas;
+      const release = () => {
+        open.delete(release);
+        sample.close();
+        if (canvas) spare.push(canvas);
+      };
+      open.add(release);
+      const picture = () => {
+        if (!canvas) drawUpright(sample, (canvas = spare.pop() ?? createContext(size).canvas));
+        sample.close();
+        return canvas;
+      };
+      return {picture, release};
+    },
+    close() {
+      open.forEach(release => release());
+      spare.forEach(freeCanvas);
+    },
+  };
+}
+
+async function* decodeStops(snapshots, pictures, survey) {
+  const roleOf = createSampler();
   let frames = [];
-  for await (const {frame, grey, startsShot, endsShot} of framesInShots(video, range)) {
+  for await (const {grey, keep, startsShot, endsShot} of inShots(snapshots)) {
     frames.push(grey);
-    const role = sample(grey, {isEndOfShot: startsShot || endsShot});
+    const role = roleOf(grey, {isEndOfShot: startsShot || endsShot});
     if (role === 'follow') continue;
-    const picture = spare.pop() ?? new OffscreenCanvas(video.width, video.height);
-    picture.getContext('2d', {alpha: false});
-    frame.draw(picture);
-    const found = role === 'survey' ? survey(picture, {sec: grey.sec, startsShot}) : null;
+    const {picture, release} = pictures.add(await keep());
+    const found = role === 'survey' ? survey(picture(), {sec: grey.sec, startsShot}) : null;
     // A failure is thrown where the survey is awaited, which may be several stops from now.
     found?.catch(() => {});
-    yield {frames, picture, survey: found, endsShot, release: () => spare.push(picture)};
+    yield {frames, picture, survey: found, endsShot, release};
     frames = [];
   }
 }
 
 /** `survey(picture, {sec, startsShot})` starts as soon as a stop is decoded. */
 export async function* stopsOf(video, range, survey) {
-  const stops = decodeStops(video, range, survey);
+  const pictures = createPictures(video);
+  const stops = decodeStops(snapshotsOf(video, range), pictures, survey);
   const ask = () => stops.next().catch(error => ({error}));
   const depth = clamp(Math.floor(AHEAD_PIXELS / (video.width * video.height)), ...AHEAD_STOPS);
   const ahead = Array.from({length: depth}, ask);
@@ -63,5 +88,6 @@ export async function* stopsOf(video, range, survey) {
     }
   } finally {
     await stops.return();
+    pictures.close();
   }
 }

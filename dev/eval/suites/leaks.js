@@ -1,0 +1,94 @@
+// Blurs each drive that has labelled plates, then reads every frame of the export as a photo.
+// A leak is a frame on which a labelled plate, or most of one, is still read.
+import {plateKey} from '@kerbsight/engine/detection/plateGrammar.js';
+import {mkdir, readdir, rm} from 'node:fs/promises';
+import {join} from 'node:path';
+import {ffmpeg} from '../../measuring/ffmpeg.js';
+import {labelledFiles} from '../../measuring/labelledFiles.js';
+import {withEngine} from '../../measuring/withEngine.js';
+
+const TELLING_RUN = 4;
+const QUICK = {maxSeconds: 9, clips: 3, framesPerClip: 8};
+// The same reading of the original shows that the check can see a leak.
+const CONTROL_FRAMES = {full: 10, quick: 2};
+const MIN_NAMED_SHARE = 0.8;
+
+function givesAway(text, plate) {
+  const key = plateKey(plate);
+  const starts = Array.from({length: key.length - TELLING_RUN + 1}, (_, start) => start);
+  return starts.some(start => plateKey(text).includes(key.slice(start, start + TELLING_RUN)));
+}
+
+const textsIn = ({tracks}) => tracks.flatMap(({text}) => text ?? []);
+
+/** Reads every `step`th frame. Resolves to how many were read, and those that show a plate. */
+async function readFrames(detector, video, {plates, step, folder}) {
+  await mkdir(folder);
+  const select = ['-vf', `select=not(mod(n\\,${step}))`, '-fps_mode', 'passthrough'];
+  await ffmpeg('-i', video, select, '-q:v', 1, '-qmin', 1, join(folder, '%06d.jpg'));
+  const files = (await readdir(folder)).sort();
+  const showing = [];
+  for (const [index, file] of files.entries()) {
+    const texts = textsIn(await detector.scanPhoto(join(folder, file), {find: ['plates']}));
+    const text = texts.find(read => plates.some(plate => givesAway(read, plate)));
+    if (text) showing.push({frame: index * step, text});
+  }
+  await rm(folder, {recursive: true});
+  return {count: files.length, showing};
+}
+
+async function measure({file, path, plates}, {detector, media}, {scratch, quick}) {
+  const scan = await detector.scanVideo(path, {find: ['plates']});
+  const outputUri = scratch('blurred.mp4');
+  const {frames} = await media.exportMasked(path, {tracks: scan.tracks, outputUri});
+  const read = (video, count) =>
+    readFrames(detector, video, {
+      plates,
+      step: Math.ceil(frames / count),
+      folder: scratch('frames'),
+    });
+  const blurred = await read(outputUri, quick ? QUICK.framesPerClip : frames);
+  const control = await read(path, CONTROL_FRAMES[quick ? 'quick' : 'full']);
+  const texts = [...new Set(textsIn(scan))];
+  const isAmong = list => text => list.some(other => plateKey(other) === plateKey(text));
+  return {
+    blurred,
+    control,
+    leaks: blurred.showing.map(leak => ({file, ...leak})),
+    unnamed: plates.filter(plate => !isAmong(texts)(plate)),
+    otherTexts: texts.filter(text => !isAmong(plates)(text)),
+  };
+}
+
+export default async function leaks({dir, quick}) {
+  const labelled = labelledFiles(dir, 'drives').filter(({plates}) => plates.length);
+  const short = labelled.filter(({durationSec}) => durationSec <= QUICK.maxSeconds);
+  const clips = quick ? short.slice(0, QUICK.clips) : labelled;
+  if (!clips.length) return null;
+  const results = [];
+  await withEngine({}, async (engine, scratch) => {
+    for (const clip of clips) results.push(await measure(clip, engine, {scratch, quick}));
+  });
+  const total = count => results.reduce((sum, result) => sum + count(result), 0);
+  const plates = clips.flatMap(clip => clip.plates).length;
+  const unnamed = results.flatMap(result => result.unnamed);
+  return {
+    clips: clips.length,
+    framesRead: total(({blurred}) => blurred.count),
+    leaks: results.flatMap(result => result.leaks),
+    originalFramesRead: total(({control}) => control.count),
+    originalFramesShowing: total(({control}) => control.showing.length),
+    plates,
+    namedExactly: plates - unnamed.length,
+    unnamed,
+    otherTexts: results.flatMap(result => result.otherTexts),
+  };
+}
+
+export const floors = figures =>
+  [
+    figures.leaks.length > 0 && `${figures.leaks.length} blurred frames show a labelled plate`,
+    figures.originalFramesShowing === 0 && 'no plate was read in the originals either',
+    figures.namedExactly < MIN_NAMED_SHARE * figures.plates &&
+      `only ${figures.namedExactly} of ${figures.plates} plates are named exactly`,
+  ].filter(Boolean);
