@@ -1,4 +1,3 @@
-import {createRemuxer} from '@kerbsight/engine/client/remuxer.js';
 import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useCamera} from '../camera/cameraControls';
@@ -6,7 +5,6 @@ import {aimElsewhere, applyFeedWindow} from '../camera/feedWindow';
 import {openFeed} from '../camera/openFeed';
 import {photograph} from '../camera/photograph';
 import {CAMERA_FOLDER, recordCanvas} from '../camera/recordCanvas';
-import {files} from './files';
 
 function CameraView({ref, mode, small, muted, onReady, onError, style}) {
   const {feed, scenario, fileChosenAt} = useCamera();
@@ -80,5 +78,3 @@ export const camera = {
   folder: CAMERA_FOLDER,
   segmentSec: () => Math.max(2, useCamera.getState().segmentSec),
 };
-
-export const remuxer = createRemuxer(files);

@@ -1,4 +1,3 @@
-import {createRemuxer} from '@kerbsight/engine/client/remuxer.js';
 import {CameraView} from 'expo-camera';
 import {useImperativeHandle, useRef} from 'react';
 import {files} from './files';
@@ -51,5 +50,3 @@ export const camera = {
   folder: files.cacheUri('Camera'),
   segmentSec: () => SEGMENT_SEC,
 };
-
-export const remuxer = createRemuxer(files);

@@ -2,6 +2,7 @@ import {randomUUID} from 'expo-crypto';
 import {createRecordTable} from './recordTable';
 
 const isText = value => typeof value === 'string';
+const isListOf = (isItem, list = []) => Array.isArray(list) && list.every(isItem);
 const isDate = value => isText(value) && !Number.isNaN(Date.parse(value));
 
 /**
@@ -14,7 +15,10 @@ export const recordings = createRecordTable(
     isText(record.fileUri) &&
     isDate(record.startedAt) &&
     Number.isFinite(record.durationSec) &&
-    Number.isFinite(record.sizeBytes),
+    Number.isFinite(record.sizeBytes) &&
+    isText(record.name ?? '') &&
+    isListOf(isText, record.plates) &&
+    isListOf(marker => Number.isFinite(marker?.sec), record.markers),
 );
 
 /** {id, recordingId, startSec, endSec, isViolation, createdAt}. A recording's whole clip shares its id. */
@@ -30,8 +34,10 @@ export const results = createRecordTable(
   record => isText(record.clipId) && isText(record.kind),
 );
 
+export const DETAILS_FOLDER = 'details';
+
 /** Where a recording's derived files go: thumbnail, speed track, scan and stills. */
-export const detailsFolder = recordingId => `details/${recordingId}`;
+export const detailsFolder = recordingId => `${DETAILS_FOLDER}/${recordingId}`;
 
 export const thumbnailUri = clip => `${detailsFolder(clip.recordingId)}/thumbnail-${clip.id}.jpg`;
 

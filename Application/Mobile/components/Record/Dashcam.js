@@ -8,7 +8,6 @@ import IconButton from '../Common/IconButton';
 import Touchable from '../Common/Touchable';
 import useDrivingScreen from '../Common/useDrivingScreen';
 import useFix from '../Common/useFix';
-import useScanPause from '../Common/useScanPause';
 import Controls from './Controls';
 import Readiness from './Readiness';
 import RecorderNotice from './RecorderNotice';
@@ -32,7 +31,6 @@ export default function Dashcam() {
   const stopAndLeave = useStopAndLeave(recorder);
   const [dimmed, setDimmed] = useDimming(recorder);
   useDrivingScreen();
-  useScanPause();
 
   return (
     <View style={styles.screen}>

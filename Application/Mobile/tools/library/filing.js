@@ -12,6 +12,12 @@ export const openSegments = createRecordTable(
   record => !Number.isNaN(Date.parse(record.startedAt)) && Array.isArray(record.markers),
 );
 
+/** When the `latest` moment was saved, as its protection outlasts a kill or a stop. {id, at} */
+export const lastMoment = createRecordTable(
+  'moment',
+  record => !Number.isNaN(Date.parse(record.at)),
+);
+
 export const nameOf = uri => uri.split('/').pop();
 export const extensionOf = name => name.match(/\.(\w+)$/)?.[1].toLowerCase() ?? 'mp4';
 

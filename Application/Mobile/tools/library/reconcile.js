@@ -1,11 +1,12 @@
 import {randomUUID} from 'expo-crypto';
 import {create} from 'zustand';
-import {addWholeClip, clips, deleteRecording, detailsFolder, recordings} from '../libraryStore';
+import {addWholeClip, clips, deleteRecording, DETAILS_FOLDER, recordings} from '../libraryStore';
 import {
   adoptVideo,
   extensionOf,
   fileSegment,
   inTurn,
+  lastMoment,
   listCameraVideos,
   openSegments,
   readVideoName,
@@ -51,7 +52,7 @@ async function adoptStray(services, {name, uri: fileUri}) {
 }
 
 async function removeLeftovers(services, keptIds) {
-  const folders = await services.files.list(detailsFolder(''));
+  const folders = await services.files.list(DETAILS_FOLDER);
   const ids = new Set([
     ...folders.map(({name}) => name),
     ...clips.all().map(clip => clip.recordingId),
@@ -70,7 +71,7 @@ async function removeLeftovers(services, keptIds) {
 /** Brings records and files into agreement, in both directions. The camera must not be recording. */
 export const reconcile = services =>
   inTurn(async () => {
-    await openSegments.load();
+    await Promise.all([openSegments.load(), lastMoment.load()]);
     await emptyCameraFolder(services);
     const videos = await services.files.list(VIDEO_FOLDER);
 

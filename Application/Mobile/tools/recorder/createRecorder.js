@@ -1,6 +1,7 @@
 import {createStore} from 'zustand';
 import {shallow} from 'zustand/shallow';
 import {hasRoom, makeRoom} from '../library/cleanUp';
+import {openSegments} from '../library/filing';
 import {reconcile} from '../library/reconcile';
 import {startCapture} from './capture';
 import {createTrip, MOMENT_REACH_MS} from './trip';
@@ -39,6 +40,8 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
   let capture = null;
   let run = null;
 
+  // Whatever a full disk still refuses stays where it is, for the next try.
+  const fileLeftovers = () => reconcile(services).catch(() => {});
   const isRunning = () => run !== null && get().status !== 'stopping';
   const obstacle = () =>
     (!phone.active && 'background') || (phone.isEmpty && !phone.charging && 'battery');
@@ -146,6 +149,7 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     if (get().problem && !camera) reopenCamera();
     set({status: 'starting', problem: null, elapsedSec: 0});
     await tidy();
+    if (openSegments.all().length > 0) await fileLeftovers();
     if (run !== thisRun || !isRunning()) return;
     run.trip = createTrip(services, clock);
     run.stopTicking = clock.every(TICK_MS, tick);
@@ -162,8 +166,7 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     }
     stopTicking?.();
     if ((await trip?.save()) === false) await tidy();
-    // Whatever cannot be filed even now is still on disk for the next launch.
-    if (trip && !trip.isFiled()) await reconcile(services).catch(() => {});
+    if (trip && !trip.isFiled()) await fileLeftovers();
     run = null;
     if (!camera || !shallow(get().setup, wanted)) reopenCamera();
     set({status: 'idle', moment: null, elapsedSec: 0});
@@ -198,8 +201,9 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     async saveMoment(kind) {
       const {moment, status} = get();
       const isRepeat = moment?.kind === kind;
-      if (!isRunning() || !run.trip || (isRepeat && clock.now() - moment.at < SAME_MOMENT_MS))
-        {return false;}
+      if (!isRunning() || !run.trip || (isRepeat && clock.now() - moment.at < SAME_MOMENT_MS)) {
+        return false;
+      }
       run.trip.addMoment(kind, {interrupted: status === 'interrupted'});
       set({moment: {kind, at: clock.now()}});
       if (kind === 'moment' || !isRepeat) announce(kind);

@@ -3,6 +3,7 @@ import {
   extensionOf,
   fileSegment,
   inTurn,
+  lastMoment,
   listCameraVideos,
   nameOf,
   openSegments,
@@ -27,10 +28,7 @@ const reaches = ({at}, from, to) => from <= at + MOMENT_REACH_MS && to >= at - M
  */
 export function createTrip(services, clock) {
   const tripId = randomUUID();
-  // A moment saved just before a kill or a stop also protects the start of this trip.
-  const moments = recordings
-    .all()
-    .flatMap(({markers = []}) => markers.map(({at}) => ({at: Date.parse(at), isSaved: true})));
+  const moments = lastMoment.all().map(({at}) => ({at: Date.parse(at), isSaved: true}));
   const unfiled = new Set();
   let current = null;
   let previous = null;
@@ -63,6 +61,7 @@ export function createTrip(services, clock) {
       }
       await recordings.update(recording.id, {protected: true, markers});
     }
+    await lastMoment.put({id: 'latest', at: new Date(moment.at).toISOString()});
     moment.isSaved = true;
   }
 
@@ -74,8 +73,9 @@ export function createTrip(services, clock) {
   async function saveEnded(segment) {
     const {files} = services;
     const fileUri = videoUri(describe(segment), extensionOf(segment.uri ?? ''));
-    if (segment.uri && (await files.size(segment.uri)) !== null)
-      {await files.move(segment.uri, fileUri);}
+    if (segment.uri && (await files.size(segment.uri)) !== null) {
+      await files.move(segment.uri, fileUri);
+    }
     if (segment.uri) await saveNotes(segment);
     // A camera that failed may still finish its file, so an unplayable one is given some time.
     const outcome = await fileSegment(services, {...describe(segment), fileUri});
