@@ -52,19 +52,25 @@ export async function openEngine({workers, files = nodeFiles} = {}) {
     handleSIGTERM: false,
   });
   const client = createEngineClient({files, workers, idleMs: Infinity});
+  let mounting;
   const engine = {
     client,
     browser,
     page: null,
     detector: createDetector(client),
     media: createMedia(client),
+    /** Resolves once a fresh page is up. */
+    async restart() {
+      client.release();
+      await client.run('ping');
+      await mounting;
+    },
     async close() {
       client.release();
       await browser.close();
     },
   };
 
-  let mounting;
   async function remount() {
     await engine.page?.close();
     engine.page = await mountPage(browser, url, client);
@@ -74,8 +80,7 @@ export async function openEngine({workers, files = nodeFiles} = {}) {
   });
 
   try {
-    await client.run('ping');
-    await mounting;
+    await engine.restart();
   } catch (error) {
     await engine.close();
     throw error;

@@ -4,13 +4,14 @@ import {join} from 'node:path';
 import {buildModels} from '../models/build/buildModels.js';
 import {bundlePage} from './bundlePage.js';
 import {cachedFile} from './cachedFile.js';
+import {assetScript} from './pageText.js';
 
 const {resolve} = createRequire(import.meta.url);
 const FOLDER = join(import.meta.dirname, '../dist/engine');
 
 const writeAsset = ([name, source]) =>
   cachedFile(join(FOLDER, `${name}.js`), source, async () => ({
-    content: `document.currentScript.base64="${await readFile(source, 'base64')}";\n`,
+    content: assetScript(await readFile(source)),
     inputs: [source, import.meta.filename],
   }));
 

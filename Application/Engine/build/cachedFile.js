@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {mkdir, readFile, stat} from 'node:fs/promises';
 import {basename, dirname, join} from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
@@ -18,9 +19,11 @@ async function isFresh(path, record, key) {
  * unchanged. Every write is atomic, so builds and readers may overlap.
  */
 export async function cachedFile(path, key, make) {
-  const recordPath = join(RECORDS, `${basename(path)}.json`);
-  if (await isFresh(path, JSON.parse(await readFile(recordPath, 'utf8').catch(orNull)), key))
-    {return;}
+  const pathHash = createHash('sha256').update(path).digest('hex').slice(0, 8);
+  const recordPath = join(RECORDS, `${basename(path)}.${pathHash}.json`);
+  if (await isFresh(path, JSON.parse(await readFile(recordPath, 'utf8').catch(orNull)), key)) {
+    return;
+  }
 
   const startedAt = Date.now();
   const {content, inputs} = await make();

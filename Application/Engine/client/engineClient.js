@@ -37,6 +37,7 @@ export function createEngineClient({files, workers, idleMs = IDLE_MS}) {
   }
 
   function ping() {
+    watchdog = setTimeout(ping, PING_MS);
     if (++page.unansweredPings > MAX_UNANSWERED_PINGS) pageKilled();
     else if (page.loadId) send({type: 'ping'});
   }
@@ -44,10 +45,10 @@ export function createEngineClient({files, workers, idleMs = IDLE_MS}) {
   function setTimers() {
     clearTimeout(idleTimer);
     if (jobs.size > 0) {
-      watchdog ??= setInterval(ping, PING_MS);
+      watchdog ??= setTimeout(ping, PING_MS);
       return;
     }
-    clearInterval(watchdog);
+    clearTimeout(watchdog);
     watchdog = null;
     if (page && idleMs < Infinity) idleTimer = setTimeout(() => setMounted(false), idleMs);
   }

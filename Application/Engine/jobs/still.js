@@ -19,7 +19,7 @@ async function decodeFrame(uri, sec, job) {
     for await (const frame of video.framesAt([sec])) {
       const {canvas} = createContext(video);
       frame.draw(canvas);
-      return {picture: canvas, sec: frame.sec};
+      return {picture: canvas, sec: frame.sec, untilSec: frame.untilSec};
     }
     throw new EngineError('unreadableFile');
   } finally {
@@ -27,7 +27,7 @@ async function decodeFrame(uri, sec, job) {
   }
 }
 
-function compose({picture, sec}, {crop, maxSide, tracks = [], ...look}) {
+function compose({picture, sec, untilSec}, {crop, maxSide, tracks = [], ...look}) {
   const region = crop ? clipTo(crop, picture) : wholePicture(picture);
   if (!area(region)) throw new EngineError('failed', {reason: 'the crop lies outside the picture'});
   const size = fitWithin(
@@ -36,7 +36,11 @@ function compose({picture, sec}, {crop, maxSide, tracks = [], ...look}) {
   );
   const context = copyRegion(picture, region, size);
   flattenOnWhite(context);
-  maskBoxes(context, carryMasks(masksAt(tracks, sec, picture), region, wholePicture(size)), look);
+  maskBoxes(
+    context,
+    carryMasks(masksAt(tracks, sec, picture, untilSec), region, wholePicture(size)),
+    look,
+  );
   return context.canvas;
 }
 

@@ -57,7 +57,9 @@ export async function addSound(output, {track, codec, isPcm}, range) {
     while (packet && packet.timestamp < Math.min(range.end, range.start + sec)) {
       const kept = isPcm ? cutPcm(packet, range, decoderConfig.sampleRate) : packet;
       if (kept.data.length > 0) {
-        await source.add(kept.clone({timestamp: kept.timestamp - range.start}), {decoderConfig});
+        const duration = Math.min(kept.duration, range.end - kept.timestamp);
+        const moved = kept.clone({timestamp: kept.timestamp - range.start, duration});
+        await source.add(moved, {decoderConfig});
       }
       ({value: packet} = await packets.next());
     }

@@ -45,8 +45,9 @@ async function writeInStrips(photo, {masks, look, outputUri}, job) {
     const {data, width, height} = pixelsOf(context);
     freeCanvas(context.canvas);
     masks.forEach((mask, i) => {
-      if (area(intersection(reachOf(mask), strip)) > 0)
-        {paintMask(rgbaSurface(data, strip), mask, cells[i], look);}
+      if (area(intersection(reachOf(mask, look), strip)) > 0) {
+        paintMask(rgbaSurface(data, strip), mask, cells[i], look);
+      }
     });
     return transfer({data, width, height}, [data.buffer]);
   }

@@ -11,7 +11,7 @@ function createMaskFinder(tracks, size) {
   const masked = tracks.filter(isMasked);
   let stretch;
   let nearby;
-  return sec => {
+  return (sec, untilSec) => {
     if (stretch !== Math.floor(sec / STRETCH_SEC)) {
       stretch = Math.floor(sec / STRETCH_SEC);
       nearby = masked.filter(track => {
@@ -19,7 +19,7 @@ function createMaskFinder(tracks, size) {
         return fromSec < sec + 2 * STRETCH_SEC && toSec > sec - 2 * STRETCH_SEC;
       });
     }
-    return masksAt(nearby, sec, size);
+    return masksAt(nearby, sec, size, untilSec);
   };
 }
 
@@ -27,10 +27,14 @@ export async function exportVideo({uri, tracks, look, outputUri, fromSec, toSec,
   const video = await openVideo(uri, job);
   const findMasks = createMaskFinder(tracks, video);
   const painting = {
-    needsPaint: sec => findMasks(sec).length > 0,
-    paintPlanes: (surface, sec) => maskSurface(surface, findMasks(sec), look),
-    paint(context, sec) {
-      const masks = carryMasks(findMasks(sec), wholePicture(video), wholePicture(context.canvas));
+    needsPaint: (...times) => findMasks(...times).length > 0,
+    paintPlanes: (surface, ...times) => maskSurface(surface, findMasks(...times), look),
+    paint(context, ...times) {
+      const masks = carryMasks(
+        findMasks(...times),
+        wholePicture(video),
+        wholePicture(context.canvas),
+      );
       maskBoxes(context, masks, look);
     },
   };

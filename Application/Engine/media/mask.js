@@ -1,7 +1,7 @@
 // Masking for photos, video and the preview. A mask is a box with its track's `id` and `kind`.
 import {EngineError} from '../errors.js';
 import {area, carry, clipTo} from '../geometry.js';
-import {maskBoxAt} from '../tracking/trackBoxes.js';
+import {maskBoxAt, trackSpan} from '../tracking/trackBoxes.js';
 import {maskCells} from './maskCells.js';
 import {
   DEFAULT_STRENGTH,
@@ -29,10 +29,15 @@ export function lookOf({style = DEFAULT_STYLE, strength = DEFAULT_STRENGTH}) {
 export const isMasked = ({kind, manual, keep}) =>
   !keep && Boolean(manual || kind === 'plate' || kind === 'face');
 
-export function masksAt(tracks, sec, size) {
+/**
+ * The masks of a frame that shows from `sec` until `untilSec`. A track that starts while it shows
+ * counts too: a user who pauses and draws a box is looking at that frame.
+ */
+export function masksAt(tracks, sec, size, untilSec = sec) {
   const masks = [];
-  for (const track of tracks) {
-    const box = isMasked(track) && maskBoxAt(track, sec, size);
+  for (const track of tracks.filter(isMasked)) {
+    const {fromSec} = trackSpan(track);
+    const box = maskBoxAt(track, fromSec < untilSec ? Math.max(sec, fromSec) : sec, size);
     if (box) masks.push({...box, id: track.id, kind: track.manual ? 'manual' : track.kind});
   }
   return masks;
@@ -50,7 +55,7 @@ export function maskSurface(surface, masks, look) {
 export function maskBoxes(context, masks, options = {}) {
   const look = lookOf(options);
   for (const mask of masks) {
-    const reach = clipTo(reachOf(mask), context.canvas);
+    const reach = clipTo(reachOf(mask, look), context.canvas);
     if (area(mask) === 0 || area(reach) === 0) continue;
     const pixels = context.getImageData(reach.x, reach.y, reach.w, reach.h);
     maskSurface(rgbaSurface(pixels.data, reach), [mask], look);

@@ -4,13 +4,14 @@ import {clamp} from '../geometry.js';
 // By strength, 1 to 10. The counts do not depend on the box, so a large plate is as safe as a small
 // one. A plate's characters run across it, so its columns are what gives them away.
 const FACE_CELLS = [7, 6, 5, 5, 4, 4, 3, 3, 2, 2];
-const PLATE_COLUMNS = [6, 5, 4, 3, 2, 1, 1, 1, 1, 1];
+const PLATE_COLUMNS = [5, 4, 3, 3, 2, 1, 1, 1, 1, 1];
 const PLATE_ROWS = [3, 3, 3, 3, 3, 3, 3, 2, 2, 1];
 
 // A cell is moved along its own contrast, as more or less ink would move it, by up to this share.
-const contrastNoise = strength => 0.1 + 0.05 * strength;
+const FACE_NOISE = 0.4;
+const PLATE_NOISE = 0.6;
 const LEVELS_OF_COLOUR_NOISE = 3;
-const SAMPLES_PER_SIDE = 36;
+const SAMPLES_PER_SIDE = 30;
 const NOISE_PER_CELL = 4;
 
 const secrets = new Map();
@@ -55,7 +56,8 @@ function measure({planes, area}, box, across, down) {
 
 /** Reduces what lies under `mask` to `{columns, rows, colours}`, row by row. */
 export function maskCells(surface, mask, strength) {
-  const tables = mask.kind === 'face' ? [FACE_CELLS, FACE_CELLS] : [PLATE_COLUMNS, PLATE_ROWS];
+  const isFace = mask.kind === 'face';
+  const tables = isFace ? [FACE_CELLS, FACE_CELLS] : [PLATE_COLUMNS, PLATE_ROWS];
   const [columns, rows] = tables.map(table => table[strength - 1]);
   const [across, down] = [columns, rows].map(count => Math.ceil(SAMPLES_PER_SIDE / count));
   const [w, h] = [mask.w / columns, mask.h / rows];
@@ -69,7 +71,7 @@ export function maskCells(surface, mask, strength) {
     };
     const {mean, contrast} = measure(surface, box, across, down);
     const noise = i => secret[cell * NOISE_PER_CELL + i] / 128;
-    const ink = noise(3) * contrastNoise(strength) * (mask.kind === 'face' ? 1 : 1.5);
+    const ink = noise(3) * (isFace ? FACE_NOISE : PLATE_NOISE);
     return mean.map((level, i) =>
       clamp(level + ink * contrast[i] + noise(i) * LEVELS_OF_COLOUR_NOISE, 0, 255),
     );

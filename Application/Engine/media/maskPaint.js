@@ -2,12 +2,13 @@
 import {clamp, intersection, pad} from '../geometry.js';
 
 // A blur fades out over this share of its shorter side, all of it outside the mask.
-const FEATHER_SHARE = 0.16;
+const featherShare = strength => 0.06 + 0.02 * strength;
 // Mosaic tiles are cut from the blur and then varied by a fixed pattern, so they tell nothing more.
 const TILE_VARIETY = 13;
 const tilesAcross = strength => 7.4 - 0.5 * strength;
 
-const featherOf = mask => Math.max(2, FEATHER_SHARE * Math.min(mask.w, mask.h));
+const featherOf = (mask, strength) =>
+  Math.max(2, featherShare(strength) * Math.min(mask.w, mask.h));
 
 /** The whole pixels that touch a box. */
 function outward({x, y, w, h}) {
@@ -16,7 +17,7 @@ function outward({x, y, w, h}) {
 }
 
 /** Every pixel that painting `mask` may change. */
-export const reachOf = mask => outward(pad(mask, featherOf(mask) + 1));
+export const reachOf = (mask, {strength}) => outward(pad(mask, featherOf(mask, strength) + 1));
 
 /** The three cells around `share` of the way along `count` cells, with B-spline weights. */
 function taps(share, count) {
@@ -101,7 +102,7 @@ export function paintMask({planes, area}, mask, cells, {style, strength}) {
       outward({x: (x - area.x) * zoom, y: (y - area.y) * zoom, w: w * zoom, h: h * zoom});
     // A fourth plane is opacity, which can spell characters too.
     const paint = channel < 3 ? PAINTERS[style] : paintSolid;
-    const feather = featherOf(mask) * zoom;
+    const feather = featherOf(mask, strength) * zoom;
     paint(plane, {box: onPlane(mask), bounds: onPlane(area), feather, tiles, cells, channel});
   });
 }

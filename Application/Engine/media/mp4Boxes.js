@@ -8,7 +8,7 @@ async function* boxesIn(read, parent) {
     const header = await viewAt(read, at, Math.min(parent.end, at + 16));
     const isWide = header.getUint32(0) === 1 && header.byteLength === 16;
     const size = isWide ? Number(header.getBigUint64(8)) : header.getUint32(0) || parent.end - at;
-    if (size < 8 || at + size > parent.end) return;
+    if (size < 8) return;
     const type = String.fromCharCode(...new Uint8Array(header.buffer, 4, 4));
     yield {type, start: at + (isWide ? 16 : 8), end: at + size};
     at += size;
@@ -22,8 +22,18 @@ async function findBox(read, parent, [type, ...inner]) {
   return null;
 }
 
-/** The file's index, or null if the file stops before the index does. */
-export const findMovieBox = (read, size) => findBox(read, {start: 0, end: size}, ['moov']);
+/**
+ * The file's index, or null if the file stops before its index or its frames do. Mediabunny would
+ * quietly play the part that is there. Other trailing bytes are a maker's own, and are let be.
+ */
+export async function findMovieBox(read, size) {
+  let movie = null;
+  for await (const box of boxesIn(read, {start: 0, end: size})) {
+    if (box.end > size && ['moov', 'moof', 'mdat'].includes(box.type)) return null;
+    if (box.type === 'moov') movie = box;
+  }
+  return movie;
+}
 
 /** The field after the two dates: a movie header's timescale, or a track header's id. */
 async function headerField(read, parent, type) {

@@ -6,18 +6,17 @@ import {readContainer} from './readContainer.js';
 // Times are stored to the millisecond, so one may fall just before the frame that it names.
 const TIME_SLACK_SEC = 0.001;
 
-const frameOf = (sample, sec) => ({
-  sec,
+const frameOf = (sample, originSec) => ({
+  sec: Math.max(0, sample.timestamp - originSec),
+  untilSec: sample.timestamp + sample.duration - originSec - TIME_SLACK_SEC,
   sample,
   draw: canvas => drawUpright(sample, canvas),
-  hold: () => frameOf(sample.clone(), sec),
-  close: () => sample.close(),
 });
 
 /**
  * Opens a video for reading frame by frame, on the player's timeline. A frame is
- * `{sec, draw(canvas), sample}` and is valid until the next one is asked for; `draw` scales the
- * upright picture to the canvas's size. `hold()` gives a copy that lasts until its `close()`.
+ * `{sec, untilSec, draw(canvas), sample}`, valid until the next is asked for; `draw` scales the
+ * upright picture to the canvas's size.
  */
 export async function openVideo(uri, job) {
   const video = await readContainer(uri, job);
@@ -36,7 +35,7 @@ export async function openVideo(uri, job) {
       for await (const sample of samples) {
         try {
           job.signal.throwIfAborted();
-          yield frameOf(sample, Math.max(0, sample.timestamp - originSec));
+          yield frameOf(sample, originSec);
         } finally {
           sample?.close();
         }

@@ -1,4 +1,4 @@
-import {EncodedPacketSink, Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM} from 'mediabunny';
+import {Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM} from 'mediabunny';
 import {EngineError} from '../errors.js';
 import {checkVideoLength, checkVideoSize} from './limits.js';
 import {editedEndSec, findMovieBox} from './mp4Boxes.js';
@@ -30,21 +30,8 @@ export async function codecName(track) {
   return CODEC_NAMES[id] ?? id.toUpperCase();
 }
 
-async function isCutOff(track) {
-  const packets = new EncodedPacketSink(track);
-  const listed = await packets.getPacket(Infinity, {metadataOnly: true});
-  return Boolean(listed) && (await packets.getPacket(Infinity))?.data.length !== listed.byteLength;
-}
-
-async function checkWhole(input, track, {isMp4}) {
-  const tracks = [track, ...(await input.getAudioTracks())];
-  const missingSec = isMp4
-    ? 0
-    : (await input.getDurationFromMetadata()) - (await input.computeDuration());
-  if (missingSec > LENGTH_SLACK_SEC || (await Promise.all(tracks.map(isCutOff))).includes(true)) {
-    throw new EngineError('truncatedFile');
-  }
-}
+const isShorterThanStated = async input =>
+  (await input.getDurationFromMetadata()) - (await input.computeDuration()) > LENGTH_SLACK_SEC;
 
 async function describe(input, file, read) {
   const movie = file.isMp4 && (await findMovieBox(read, file.size));
@@ -58,17 +45,18 @@ async function describe(input, file, read) {
   const originSec = (await input.getFormat()) === MPEG_TS ? await input.getFirstTimestamp() : 0;
   const {averagePacketRate: fps} = await track.computePacketStats(PACKETS_FOR_FRAME_RATE);
   const storedSec = (await track.computeDuration()) - originSec;
-  const shownSec = movie ? await editedEndSec(read, movie, track.id) : Infinity;
-  const isCut = shownSec < storedSec - 0.5 / fps;
-  const durationSec = isCut ? shownSec : storedSec;
+  const endOf = async ({id}) => (movie ? editedEndSec(read, movie, id) : Infinity);
+  const shownSec = await endOf(track);
+  const durationSec = shownSec < storedSec - 0.5 / fps ? shownSec : storedSec;
   checkVideoLength(durationSec);
-  await checkWhole(input, track, file);
-  if (!(durationSec > 0)) throw new EngineError('truncatedFile');
+  if (!(durationSec > 0) || (!movie && (await isShorterThanStated(input)))) {
+    throw new EngineError('truncatedFile');
+  }
 
   const codec = await codecName(track);
   if (!(await track.canDecode())) throw new EngineError('unsupportedCodec', {codec});
   const bitrate = (8 * file.size) / storedSec;
-  return {...size, durationSec, originSec, isCut, fps, codec, bitrate, input, track};
+  return {...size, durationSec, originSec, endOf, fps, codec, bitrate, input, track};
 }
 
 /** Opens a video without decoding it, or refuses it with the reason. The caller disposes `input`. */

@@ -2,6 +2,7 @@ import {EngineError} from '../errors.js';
 import {bitrateFor} from './bitrate.js';
 import {createContext, fitWithin, freeCanvas} from './canvas.js';
 import {checkOutput} from './checkOutput.js';
+import {encoderTakesPlanes} from './encoderTakesPlanes.js';
 import {glanceAt} from './glance.js';
 import {createPlanePainter, isUpright, repaintOnCanvas} from './repaint.js';
 import {KEY_FRAME_SEC, openVideoWriter} from './videoWriter.js';
@@ -21,14 +22,16 @@ function createRepainter(size, {paint, paintPlanes, needsPaint = () => true}) {
   let inPlanes;
   let context;
   return {
-    async repaint({sec, sample}) {
-      inPlanes ??= Boolean(paintPlanes) && (await planes.isFaithful(sample));
+    async repaint({sec, untilSec, sample}) {
+      const isPainted = needsPaint(sec, untilSec);
+      inPlanes ??=
+        Boolean(paintPlanes) && (await planes.isFaithful(sample)) && (await encoderTakesPlanes());
       if (inPlanes && planes.takes(sample)) {
-        if (isUpright(sample) && !needsPaint(sec)) return sample.clone();
-        return planes.repaint(sample, surface => needsPaint(sec) && paintPlanes(surface, sec));
+        if (isUpright(sample) && !isPainted) return sample.clone();
+        return planes.repaint(sample, surface => isPainted && paintPlanes(surface, sec, untilSec));
       }
       context ??= createContext(size, {alpha: false});
-      return repaintOnCanvas(sample, context, () => needsPaint(sec) && paint(context, sec));
+      return repaintOnCanvas(sample, context, () => isPainted && paint(context, sec, untilSec));
     },
     close: () => context && freeCanvas(context.canvas),
   };
@@ -64,9 +67,9 @@ async function encodeFrames(video, {fromSec, toSec, repainter, writer}, job) {
 /**
  * Writes an upright H.264 copy of an opened video to `outputUri`, with the same frames, timestamps
  * and sound, and checks it. Options:
- * - `paint(context, sec)` draws over the frame; `sec` is on the source's timeline.
- * - `paintPlanes(surface, sec)` does the same in YUV, and is used instead wherever it can be.
- * - `needsPaint(sec)` is false for frames to leave alone.
+ * - `paint(context, sec, untilSec)` draws over a frame; its times are on the source's timeline.
+ * - `paintPlanes(surface, sec, untilSec)` does the same in YUV, and is used wherever it can be.
+ * - `needsPaint(sec, untilSec)` is false for frames to leave alone.
  * - `fromSec`, `toSec`, `maxSide`, `bitrate` and `mute`.
  */
 export async function reencodeVideo(video, options, job) {
@@ -77,7 +80,7 @@ export async function reencodeVideo(video, options, job) {
   const size = outputSize(video, options.maxSide);
   const bitrate = options.bitrate ?? bitrateFor(video, size);
   // Sound often outlasts the last frame a little, and is cut only where the picture is.
-  const isCut = video.isCut || toSec < video.durationSec;
+  const isCut = toSec < video.durationSec;
   const range = {start: video.originSec + fromSec, end: isCut ? video.originSec + toSec : Infinity};
 
   const writer = await openVideoWriter(video, {outputUri, range, bitrate, mute}, job);

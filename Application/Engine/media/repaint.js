@@ -10,6 +10,11 @@ const PLAIN_FORMATS = ['I420', 'NV12'];
 const HDR_TRANSFERS = ['pq', 'hlg'];
 const SAME_PICTURE_LEVELS = 3;
 
+const timingOf = sample => ({
+  timestamp: sample.microsecondTimestamp,
+  duration: sample.microsecondDuration,
+});
+
 export const isUpright = sample => sample.rotation === 0 && !sample.flip;
 
 /** Through a canvas, which scales and tone-maps any frame that the WebView can decode. */
@@ -18,7 +23,7 @@ export async function repaintOnCanvas(sample, context, paint) {
   context.save();
   await paint(context);
   context.restore();
-  return new VideoSample(context.canvas, {timestamp: 0});
+  return new VideoSample(new VideoFrame(context.canvas, timingOf(sample)));
 }
 
 /** In the frame's own YUV, which spares two colour conversions and leaves other pixels exact. */
@@ -36,12 +41,13 @@ export function createPlanePainter({width, height}) {
 
   async function repaint(sample, paint) {
     stored ??= new Uint8Array(sample.allocationSize());
-    let surface = yuvSurface(stored, await sample.copyTo(stored), {
-      x: 0,
-      y: 0,
-      w: width,
-      h: height,
-    });
+    const area = {x: 0, y: 0, w: sample.codedWidth, h: sample.codedHeight};
+    let surface = yuvSurface(
+      stored,
+      await sample.copyTo(stored),
+      area,
+      sample.colorSpace.fullRange,
+    );
     if (!isUpright(sample)) {
       turned ??= new Uint8Array(stored.length);
       surface = turnPlanes(surface, sample, {width, height}, turned);
@@ -54,7 +60,7 @@ export function createPlanePainter({width, height}) {
       codedWidth: width,
       codedHeight: height,
       colorSpace: sample.colorSpace.toJSON(),
-      timestamp: 0,
+      ...timingOf(sample),
     });
     return new VideoSample(frame);
   }

@@ -3,6 +3,7 @@
 // is at `offset + (y >> shift) * stride + (x >> shift) * step`; `solid` is a solid mask's level.
 
 const SOLID_RGBA = [20, 20, 20, 255];
+// The same grey in video's usual range of 16 to 235.
 const SOLID_LUMA = 33;
 
 export function rgbaSurface(pixels, area) {
@@ -20,10 +21,11 @@ export function rgbaSurface(pixels, area) {
 }
 
 /** `layout` is what `VideoFrame.copyTo` gives for I420 (three planes) or NV12 (two). */
-export function yuvSurface(data, [y, u, v], area) {
+export function yuvSurface(data, [y, u, v], area, isFullRange) {
+  const solid = isFullRange ? SOLID_RGBA[0] : SOLID_LUMA;
   const chroma = {data, step: v ? 1 : 2, shift: 1, solid: 128, isChroma: true};
   const planes = [
-    {data, offset: y.offset, stride: y.stride, step: 1, shift: 0, solid: SOLID_LUMA},
+    {data, offset: y.offset, stride: y.stride, step: 1, shift: 0, solid},
     {...chroma, offset: u.offset, stride: u.stride},
     {...chroma, offset: v?.offset ?? u.offset + 1, stride: (v ?? u).stride},
   ];

@@ -1,5 +1,3 @@
-import {yuvSurface} from './surfaces.js';
-
 // A quarter turn reads down columns, which stays in the processor's cache only a band at a time.
 const BAND = 64;
 
@@ -24,8 +22,9 @@ function copyTurned(source, target, {first, right, down}, width, height) {
     const count = Math.min(BAND, width - left);
     for (let y = 0; y < height; y++) {
       let from = (first + y * down + left * right) | 0;
-      for (let to = y * width + left, end = to + count; to < end; to++, from += right)
-        {target[to] = source[from];}
+      for (let to = y * width + left, end = to + count; to < end; to++, from += right) {
+        target[to] = source[from];
+      }
     }
   }
 }
@@ -36,11 +35,11 @@ function copyTurned(source, target, {first, right, down}, width, height) {
  */
 export function turnPlanes({planes}, turn, {width, height}, buffer) {
   let offset = 0;
-  const layout = planes.map(plane => {
+  const turned = planes.map(plane => {
     const [w, h] = [width >> plane.shift, height >> plane.shift];
     copyTurned(plane.data, buffer.subarray(offset), walkOf(plane, w, h, turn), w, h);
     offset += w * h;
-    return {offset: offset - w * h, stride: w};
+    return {...plane, data: buffer, offset: offset - w * h, stride: w, step: 1};
   });
-  return yuvSurface(buffer, layout, {x: 0, y: 0, w: width, h: height});
+  return {planes: turned, area: {x: 0, y: 0, w: width, h: height}};
 }

@@ -29,7 +29,12 @@ export async function openVideoWriter(source, {outputUri, range, bitrate, mute},
     onEncodedPacket: () => unwritten--,
   });
   output.addVideoTrack(picture);
-  const copiers = await Promise.all(sound.tracks.map(track => addSound(output, track, range)));
+  const copiers = await Promise.all(
+    sound.tracks.map(async each => {
+      const end = Math.min(range.end, await source.endOf(each.track));
+      return addSound(output, each, {...range, end});
+    }),
+  );
   const copySoundUntil = sec => Promise.all(copiers.map(copyUntil => copyUntil(sec)));
   await output.start();
 

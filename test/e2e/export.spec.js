@@ -1,0 +1,240 @@
+import {readdir, readFile, writeFile} from 'node:fs/promises';
+import {expect, test} from '../support/engineFixture.js';
+import {
+  colourAt,
+  pattern,
+  quartersOf,
+  readPicture,
+  secretBox,
+  secretTrack,
+  showsSecret,
+} from '../support/pattern.js';
+import {
+  describeVideo,
+  evenTimes,
+  frameNumber,
+  playedFrame,
+  writePatternVideo,
+} from '../support/patternVideo.js';
+
+const SIZE = {width: 320, height: 180};
+const THREE_SECONDS = {times: evenTimes(30, 10)};
+const tracks = [secretTrack(SIZE)];
+
+test('a mask covers every frame that shows during its range', async ({engine, codecs, file}) => {
+  const uri = await writePatternVideo(codecs, file('in.mp4'), THREE_SECONDS);
+  const drawn = secretTrack(SIZE, {manual: true, fromSec: 1.07, toSec: 1.53});
+  const spared = secretTrack(SIZE, {id: 'own car', keep: true});
+  const vehicle = secretTrack(SIZE, {id: 'vehicle', kind: 'vehicle'});
+  await engine.media.exportMasked(uri, {
+    tracks: [drawn, spared, vehicle],
+    outputUri: file('out.mp4'),
+  });
+
+  const shown = [];
+  for (const sec of [0.95, 1.05, 1.55, 1.65])
+    {shown.push(showsSecret(await playedFrame(codecs, file('out.mp4'), sec)));}
+  expect(shown).toEqual([true, false, false, true]);
+});
+
+for (const sound of ['aac', 'pcm-s16']) {
+  test(`a trim cuts the picture and ${sound} sound together`, async ({engine, codecs, file}) => {
+    const uri = await writePatternVideo(codecs, file('in.mov'), {...THREE_SECONDS, sound});
+    const [outputUri, progress] = [file('out.mov'), []];
+    const options = {onProgress: share => progress.push(share)};
+    const {frames} = await engine.media.exportMasked(
+      uri,
+      {tracks, fromSec: 1.4, toSec: 2.2, outputUri},
+      options,
+    );
+
+    expect(frames).toBe(8);
+    expect(progress).toEqual(progress.toSorted());
+    expect(progress.at(-1)).toBe(1);
+    const first = await playedFrame(codecs, outputUri, 0.05);
+    expect([frameNumber(first), showsSecret(first)]).toEqual([14, false]);
+    const {soundSpan} = await describeVideo(outputUri);
+    expect(soundSpan[0]).toBeLessThanOrEqual(0);
+    expect(soundSpan[0]).toBeGreaterThan(-0.11);
+    expect(soundSpan[1]).toBeCloseTo(0.8, 3);
+  });
+}
+
+test('a still is the frame at its time, cropped and scaled', async ({engine, codecs, file}) => {
+  const uri = await writePatternVideo(codecs, file('in.mp4'), {...THREE_SECONDS, rotation: 90});
+  const outputUri = file('still.jpg');
+  expect(await engine.media.still(uri, {sec: 1.7, maxSide: 160, outputUri})).toEqual({
+    width: 160,
+    height: 90,
+  });
+  expect(frameNumber(await readPicture(outputUri))).toBe(17);
+
+  const crop = {x: 200, y: 120, w: 500, h: 40};
+  expect(await engine.media.still(uri, {sec: 99, crop, outputUri})).toEqual({
+    width: 120,
+    height: 40,
+  });
+  expect(quartersOf(await readPicture(outputUri))).toEqual(Array(4).fill('yellow'));
+});
+
+for (const style of ['blur', 'mosaic', 'solid']) {
+  test(`the ${style} preview matches the export`, async ({engine, codecs, file}) => {
+    const uri = await writePatternVideo(codecs, file('in.mp4'));
+    const look = {tracks, style, strength: 3};
+    await engine.media.still(uri, {...look, sec: 0.51, outputUri: file('preview.jpg')});
+    await engine.media.exportMasked(uri, {...look, outputUri: file('out.mp4')});
+
+    const pictures = [
+      await readPicture(file('preview.jpg')),
+      await playedFrame(codecs, file('out.mp4'), 0.51),
+    ];
+    expect(pictures.map(showsSecret)).toEqual([false, false]);
+    const {x, y, w, h} = secretBox(SIZE);
+    const [preview, exported] = pictures.map(picture =>
+      evenTimes(20, 20).flatMap(share => colourAt(picture, x + share * w, y + share * h)),
+    );
+    const gap = preview.reduce((sum, level, i) => sum + Math.abs(level - exported[i]), 0);
+    expect(gap / preview.length).toBeLessThan(8);
+  });
+}
+
+test.describe('a bad file is refused with its reason', () => {
+  const video = options => async (codecs, path) =>
+    readFile(await writePatternVideo(codecs, path, options));
+  const photo = format => () => pattern(SIZE).toFormat(format).toBuffer();
+  const cutOff =
+    make =>
+    async (...args) =>
+      (await make(...args)).subarray(0, -300);
+  const edited =
+    (make, from, to) =>
+    async (...args) =>
+      Buffer.from((await make(...args)).toString('latin1').replaceAll(from, to), 'latin1');
+  const CASES = {
+    empty: [() => '', 'emptyFile'],
+    text: [() => 'Dear diary', 'unreadableFile'],
+    'MP4 cut off in its index': [cutOff(video()), 'truncatedFile'],
+    'MP4 cut off in its frames': [cutOff(video({fastStart: 'in-memory'})), 'truncatedFile'],
+    'cut-off fragmented MP4': [cutOff(video({fastStart: 'fragmented'})), 'truncatedFile'],
+    'cut-off JPEG': [cutOff(photo('jpeg')), 'truncatedFile'],
+    'cut-off PNG': [cutOff(photo('png')), 'truncatedFile'],
+    'old picture codec': [
+      edited(video(), 'avc1', 'mp4v'),
+      'unsupportedCodec',
+      {codec: 'MPEG-4 Visual'},
+    ],
+    'old sound codec': [edited(video(), /mp4a|esds/g, 'samr'), 'unsupportedCodec', {codec: 'AMR'}],
+    'three hours': [video({times: [0, 3600, 7200], sound: null}), 'tooLong', {limit: '120 min'}],
+    'wider than 4K': [video({width: 4200, height: 64, codec: 'vp9', times: [0, 1]}), 'tooLarge'],
+    '150 MP': [
+      edited(photo('jpeg'), '\x08\0\xb4\x01\x40', '\x08\x30\0\x30\0'),
+      'tooLarge',
+      {limit: '70 MP'},
+    ],
+  };
+  for (const [name, [make, code, detail = {}]] of Object.entries(CASES)) {
+    test(name, async ({engine, codecs, file}) => {
+      await writeFile(file('in'), await make(codecs, file('in')));
+      const outputUri = file(/JPEG|PNG|MP$/.test(name) ? 'out.jpg' : 'out.mp4');
+      await expect(
+        engine.media.exportMasked(file('in'), {tracks, outputUri}),
+      ).rejects.toMatchObject({code, detail});
+      expect(await readdir(file())).toEqual(['in']);
+    });
+  }
+
+  test('unless sound that cannot be copied is given up', async ({engine, codecs, file}) => {
+    await writeFile(file('in'), await CASES['old sound codec'][0](codecs, file('in')));
+    expect(await engine.media.probe(file('in'))).toMatchObject({
+      hasAudio: true,
+      unsupportedAudio: 'AMR',
+    });
+    await engine.media.exportMasked(file('in'), {tracks, mute: true, outputUri: file('out.mp4')});
+    expect((await describeVideo(file('out.mp4'))).soundSpan).toBeNull();
+  });
+});
+
+test.describe('an export that stops leaves the original and nothing else', () => {
+  const STOPS = {
+    cancelled: (_engine, controller) => controller.abort(),
+    diskFull: engine => (engine.disk.freeBytes = 100),
+    pageKilled: engine => engine.page.close(),
+  };
+  for (const [code, stop] of Object.entries(STOPS)) {
+    test(code, async ({engine, codecs, file}) => {
+      const uri = await writePatternVideo(codecs, file('in.mp4'), {times: evenTimes(900, 30)});
+      const original = await readFile(uri);
+      const controller = new AbortController();
+      const options = {
+        signal: controller.signal,
+        onProgress: share => share === 0 && stop(engine, controller),
+      };
+      const params = {tracks, outputUri: file('out.mp4')};
+
+      await expect(engine.media.exportMasked(uri, params, options)).rejects.toMatchObject({code});
+      expect(await readdir(file())).toEqual(['in.mp4']);
+      expect(original.equals(await readFile(uri))).toBe(true);
+
+      engine.disk.freeBytes = Infinity;
+      expect(await engine.media.exportMasked(uri, {...params, toSec: 1})).toMatchObject({
+        frames: 30,
+      });
+    });
+  }
+});
+
+test.describe('a faulty WebView yields no file', () => {
+  const FAULTS = {
+    selfCheckFailed() {
+      OffscreenCanvasRenderingContext2D.prototype.putImageData = () => {};
+    },
+    blackOutput() {
+      const {encode} = VideoEncoder.prototype;
+      VideoEncoder.prototype.encode = function ({timestamp}, options) {
+        const size = {codedWidth: 320, codedHeight: 180};
+        const black = new VideoFrame(new Uint8Array(4 * 320 * 180), {
+          format: 'RGBX',
+          ...size,
+          timestamp,
+        });
+        encode.call(this, black, options);
+        black.close();
+      };
+    },
+    failed() {
+      const {configure} = VideoEncoder.prototype;
+      VideoEncoder.prototype.configure = function (config) {
+        configure.call(this, {...config, height: 176});
+      };
+    },
+  };
+  for (const [code, fault] of Object.entries(FAULTS)) {
+    test(code, async ({engine, codecs, file}) => {
+      const uri = await writePatternVideo(codecs, file('in.mp4'));
+      await engine.restart();
+      await engine.page.evaluate(`({${fault}}).${code}()`);
+      await expect(
+        engine.media.exportMasked(uri, {tracks, outputUri: file('out.mp4')}),
+      ).rejects.toMatchObject({code});
+      expect(await readdir(file())).toEqual(['in.mp4']);
+      await engine.restart();
+    });
+  }
+});
+
+test('the page may reach no network', async ({engine}) => {
+  const blockedBy = await engine.page.evaluate(
+    url =>
+      new Promise(resolve => {
+        document.addEventListener('securitypolicyviolation', event =>
+          resolve(event.effectiveDirective),
+        );
+        fetch(url, {mode: 'no-cors'}).then(
+          () => resolve('nothing'),
+          () => {},
+        );
+      }),
+    'data:text/plain,reachable',
+  );
+  expect(blockedBy).toBe('connect-src');
+});
