@@ -1,0 +1,41 @@
+import {pad} from '../geometry.js';
+import {fitWithin} from '../media/canvas.js';
+import {writeImage} from '../media/writeImage.js';
+import {withPictures} from './pictures.js';
+
+const MAX_SIDE = 1280;
+const INK = {accused: '#FF6470', cleared: '#3DDC97', road: '#FFC24B', edge: 'rgba(1, 9, 20, 0.7)'};
+
+function drawMarks(context, {kind, marks: {vehicle, line, lamp}}, video) {
+  const zoom = context.canvas.width / video.width;
+  const weight = Math.max(video.width, video.height) / 180;
+  const stroke = (colour, trace) => {
+    context.beginPath();
+    trace();
+    Object.assign(context, {strokeStyle: INK.edge, lineWidth: 1.7 * weight}).stroke();
+    Object.assign(context, {strokeStyle: colour, lineWidth: weight}).stroke();
+  };
+  const outline = (colour, {x, y, w, h}) =>
+    stroke(colour, () => context.roundRect(x, y, w, h, 2 * weight));
+
+  context.scale(zoom, zoom);
+  Object.assign(context, {lineCap: 'round', lineJoin: 'round'});
+  // Dotted, so that the paint beneath can still be seen.
+  context.setLineDash([0, 2.6 * weight]);
+  stroke(INK.road, () => line.forEach(({x, y}) => context.lineTo(x, y)));
+  context.setLineDash([]);
+  if (lamp) outline(INK.road, pad(lamp, 3 * weight));
+  outline(kind === 'none' ? INK.cleared : INK.accused, pad(vehicle, weight));
+}
+
+/** Writes a JPEG of a finding's moment, with the vehicle, the line and the lamp marked. */
+export const writeAnnotatedStill = (video, finding, uri, job) =>
+  withPictures(
+    video,
+    [finding],
+    canvas => {
+      drawMarks(canvas.getContext('2d'), finding, video);
+      return writeImage(canvas, uri, job, {quality: 0.85});
+    },
+    fitWithin(video, MAX_SIDE),
+  );

@@ -1,0 +1,94 @@
+// The vehicles of a scan as a user thinks of them: one each, however many tracks it took.
+// The app's chips and the measuring commands both ask here.
+import {overlap} from '../geometry.js';
+import {boxAt, trackSpan} from '../tracking/trackBoxes.js';
+import {best, shareOf, splitWhere} from './numbers.js';
+import {lookTimes, LOOKS_PER_SEC, viewOf} from './view.js';
+
+const SAME_VEHICLE_OVERLAP = 0.5;
+const MIN_JUDGED_SEC = 1.2;
+const MIN_JUDGED_WIDTH = 24;
+
+/** Spans that touch or overlap, joined and in order. */
+export function mergeSpans(spans) {
+  const merged = [];
+  for (const span of [...spans].sort((a, b) => a.fromSec - b.fromSec)) {
+    const last = merged.at(-1);
+    if (last && span.fromSec <= last.toSec) last.toSec = Math.max(last.toSec, span.toSec);
+    else merged.push({...span});
+  }
+  return merged;
+}
+
+/** The track, limited to a range; none of it if it lies outside. */
+function within(track, {fromSec = 0, toSec = Infinity}) {
+  const own = trackSpan(track);
+  const span = {fromSec: Math.max(fromSec, own.fromSec), toSec: Math.min(toSec, own.toSec)};
+  return span.fromSec <= span.toSec ? [{...track, ...span}] : [];
+}
+
+/** A track that carries two numbers in turn has slid to another vehicle. Each keeps its own part. */
+function partCarrying(track, text, plates) {
+  const carried = plates.filter(({vehicleId}) => vehicleId === track.id);
+  const turns = splitWhere(carried, (a, b) => a.text !== b.text);
+  return turns.flatMap((turn, index) =>
+    turn[0].text === text
+      ? within(track, {
+          fromSec: index > 0 ? turn[0].fromSec : 0,
+          toSec: index < turns.length - 1 ? Math.max(...turn.map(({toSec}) => toSec)) : Infinity,
+        })
+      : [],
+  );
+}
+
+function areTwins(a, b) {
+  const shared = lookTimes(Math.max(a.fromSec, b.fromSec), Math.min(a.toSec, b.toSec));
+  return shareOf(shared, sec => overlap(boxAt(a, sec), boxAt(b, sec)) > SAME_VEHICLE_OVERLAP) > 0.8;
+}
+
+function vehicleOf(tracks, plates) {
+  const plate = best(plates, ({confidence}) => confidence ?? 0);
+  return {
+    id: (plate ?? tracks[0]).id,
+    text: plate?.text,
+    plate,
+    plates,
+    tracks,
+    spans: mergeSpans([...tracks, ...plates].map(trackSpan)),
+  };
+}
+
+/**
+ * `{id, text?, plate?, plates, tracks, spans}` for each vehicle in view during `range`, those with
+ * a number first. `plate` is the surest of its plate tracks, and `tracks` are its own.
+ */
+export function listVehicles(scan, range = {}) {
+  const inRange = scan.tracks
+    .flatMap(track => within(track, range))
+    .sort((a, b) => a.fromSec - b.fromSec);
+  const plates = inRange.filter(({text}) => text);
+  const tracks = inRange.filter(({kind}) => kind === 'vehicle');
+  const groups = [...new Set(plates.map(({text}) => text))].map(text => ({
+    own: tracks.flatMap(track => partCarrying(track, text, plates)),
+    read: plates.filter(plate => plate.text === text),
+  }));
+  for (const track of tracks.filter(({id}) => !plates.some(({vehicleId}) => vehicleId === id))) {
+    const group = groups.find(({own}) => own.some(other => areTwins(track, other)));
+    if (group) group.own.push(track);
+    else groups.push({own: [track], read: []});
+  }
+  return groups.map(({own, read}) => vehicleOf(own, read));
+}
+
+/** The vehicle's box, or failing that its plate's, or null while it is out of view. */
+export const vehicleBoxAt = ({tracks, plates}, sec) =>
+  [...tracks, ...plates].reduce((box, track) => box ?? boxAt(track, sec), null);
+
+/** Whether the vehicle is near enough, for long enough, for anything to be said about it. */
+export function canBeJudged({tracks, spans}, size) {
+  const leastWidth = MIN_JUDGED_WIDTH / viewOf(size).scale;
+  const looks = spans
+    .flatMap(({fromSec, toSec}) => lookTimes(fromSec, toSec))
+    .filter(sec => tracks.some(track => boxAt(track, sec)?.w >= leastWidth));
+  return looks.length >= MIN_JUDGED_SEC * LOOKS_PER_SEC;
+}
