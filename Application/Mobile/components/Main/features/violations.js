@@ -1,3 +1,5 @@
 import ClipDetail from '../../ClipDetail';
+import Evidence from '../../Evidence';
+import ViolationClip from '../../ViolationClip';
 
-export default {screens: {ClipDetail}};
+export default {screens: {ClipDetail, ViolationClip, Evidence}};

@@ -1,0 +1,73 @@
+import {recognise} from '@kerbsight/engine/client/violations.js';
+import {randomUUID} from 'expo-crypto';
+import {clips, detailsFolder, holdRecording, recordings, results} from '../libraryStore';
+import {withUse} from '../quotaStore';
+
+export const isViolation = result => result.kind !== 'none';
+
+/** Whether `trackId` is one of the vehicle's. A vehicle's own id can change when a plate is corrected. */
+export const ownsTrack = (vehicle, trackId) =>
+  [...vehicle.plates, ...vehicle.tracks].some(({id}) => id === trackId);
+
+/** A clip's own results and those of its recording that fall inside it, newest first. */
+export const resultsOf = (clip, all = results.all()) =>
+  all
+    .filter(
+      ({clipId, sec}) =>
+        clipId === clip.id ||
+        (clipId === clip.recordingId && sec >= clip.startSec && sec <= clip.endSec),
+    )
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt) || a.sec - b.sec);
+
+/** Judges one vehicle for one use, and stores what was found. Resolves to the results. */
+export function recogniseVehicle({engine}, {clip, scan, vehicle}, options) {
+  const letGo = holdRecording(clip.recordingId);
+  const work = async () => {
+    const stillPrefix = `${detailsFolder(clip.recordingId)}/result-${randomUUID()}`;
+    const {fileUri} = recordings.get(clip.recordingId);
+    const [findings] = await recognise(
+      engine,
+      fileUri,
+      {scan, vehicles: [vehicle], stillPrefix},
+      options,
+    );
+    const about = {
+      clipId: clip.id,
+      trackId: vehicle.id,
+      plateText: vehicle.text ?? '',
+      createdAt: new Date().toISOString(),
+    };
+    return Promise.all(
+      findings.map(({kind, reason, score, sec, fromSec, toSec, stillUri}) =>
+        results.put({
+          id: randomUUID(),
+          ...about,
+          kind,
+          reason,
+          score,
+          sec,
+          fromSec,
+          toSec,
+          stillUri,
+        }),
+      ),
+    );
+  };
+  return withUse(work, stored => stored.length > 0).finally(letGo);
+}
+
+/** Puts a vehicle's new number on the results and clips that name it. */
+export async function renameInRecords(recordingId, vehicle, plateText) {
+  const isOurs = (record, clipId) =>
+    clips.get(clipId)?.recordingId === recordingId && ownsTrack(vehicle, record.trackId);
+  await Promise.all([
+    ...results
+      .all()
+      .filter(result => isOurs(result, result.clipId))
+      .map(({id}) => results.update(id, {plateText})),
+    ...clips
+      .all()
+      .filter(clip => isOurs(clip, clip.id))
+      .map(({id}) => clips.update(id, {plateText})),
+  ]);
+}
