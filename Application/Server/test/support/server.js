@@ -2,31 +2,28 @@ import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import {after} from 'node:test';
 import {addCalendarMonth} from '@kerbsight/rules';
+import {routeOf} from '../../../../dev/server/routes.js';
 import {startScratchServer} from '../../../../dev/server/scratchServer.js';
 import {callerOf, createTestClient} from '../../../../dev/server/testClient.js';
 import {Failure} from '../../api/answers.js';
-import {RESOURCES} from '../../api/index.js';
 import {firstRow} from '../../db/query.js';
 import {createLogger} from '../../http/logging.js';
 
 export {createScratchDatabase} from '../../../../dev/server/database.js';
 export {fakeProviders} from '../../../../dev/server/fakeProviders.js';
 export {DEV_SESSION_SECRET, startDevServer} from '../../../../dev/server/index.js';
+export {ROUTES} from '../../../../dev/server/routes.js';
 export {drawSpotPicture} from '../../../../dev/server/spotPicture.js';
 export {photoForm, SPOT_EXAMPLE} from '../../../../dev/server/testClient.js';
 export * from '../../../../dev/server/testLogins.js';
 
-export const ROUTES = Object.values(RESOURCES).flat();
 export const silent = createLogger('silent');
-
-const routeOf = call =>
-  ROUTES.find(route => new RegExp(`^${route.call.replace(/:\w+/g, '[^/?]+')}/?(\\?|$)`).test(call));
 
 /** A client that holds every answer against the schema that the OpenAPI file promises. */
 export const checkedClient = url =>
   createTestClient(url, async (method, path, options) => {
     const answer = await callerOf(url)(method, path, options);
-    const schema = answer.status >= 400 ? Failure : routeOf(`${method} ${path}`)?.answer;
+    const schema = answer.status >= 400 ? Failure : routeOf(method, path)?.answer;
     schema?.parse(answer.body);
     return answer;
   });
