@@ -15,6 +15,9 @@ const timingOf = sample => ({
   duration: sample.microsecondDuration,
 });
 
+// The shapes of frame that have come through well, so that a video that opens on black is not slowed.
+const provenShapes = new Set();
+
 export const isUpright = sample => sample.rotation === 0 && !sample.flip;
 
 /** Through a canvas, which scales and tone-maps any frame that the WebView can decode. */
@@ -31,15 +34,18 @@ export function createPlanePainter({width, height}) {
   let stored;
   let turned;
 
-  /** Whether a frame is 8-bit and needs no scaling. */
+  /** Whether a frame is 8-bit, has even sides and needs no scaling. */
   function takes(sample) {
     const [w, h] = sample.rotation % 180 ? [height, width] : [width, height];
     const isPlain =
       PLAIN_FORMATS.includes(sample.format) && !HDR_TRANSFERS.includes(sample.colorSpace.transfer);
-    return isPlain && sample.codedWidth === w && sample.codedHeight === h;
+    return (
+      isPlain && w % 2 === 0 && h % 2 === 0 && sample.codedWidth === w && sample.codedHeight === h
+    );
   }
 
-  async function repaint(sample, paint) {
+  /** The frame's upright surface, valid until the next frame is read. */
+  async function read(sample) {
     stored ??= new Uint8Array(sample.allocationSize());
     const area = {x: 0, y: 0, w: sample.codedWidth, h: sample.codedHeight};
     let surface = yuvSurface(
@@ -52,6 +58,11 @@ export function createPlanePainter({width, height}) {
       turned ??= new Uint8Array(stored.length);
       surface = turnPlanes(surface, sample, {width, height}, turned);
     }
+    return surface;
+  }
+
+  async function repaint(sample, paint) {
+    const surface = await read(sample);
     paint(surface);
     const format = isUpright(sample) ? sample.format : 'I420';
     const frame = new VideoFrame(surface.planes[0].data, {
@@ -67,12 +78,18 @@ export function createPlanePainter({width, height}) {
 
   /** Whether this frame comes through unchanged. Some WebViews garble or refuse a frame's planes. */
   async function isFaithful(sample) {
-    const copy = takes(sample) && (await repaint(sample, () => {}).catch(() => null));
+    if (!takes(sample)) return false;
+    const shape = [sample.format, width, height, sample.rotation, sample.flip].join();
+    if (provenShapes.has(shape)) return true;
+    const copy = await repaint(sample, () => {}).catch(() => null);
     if (!copy) return false;
     const [before, after] = [sample, copy].map(glanceAt);
     copy.close();
-    return !isBlack(before) && difference(before, after) < SAME_PICTURE_LEVELS;
+    if (!isBlack(before) && difference(before, after) < SAME_PICTURE_LEVELS) {
+      provenShapes.add(shape);
+    }
+    return provenShapes.has(shape);
   }
 
-  return {takes, repaint, isFaithful};
+  return {takes, read, repaint, isFaithful};
 }

@@ -1,17 +1,16 @@
 // Exports every file of a `formats` folder with one solid mask, and checks what comes out.
 import {existsSync} from 'node:fs';
-import {mkdtemp, readdir, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {readdir} from 'node:fs/promises';
 import {basename, join} from 'node:path';
 import {carry, wholePicture} from '@kerbsight/engine/geometry.js';
-import {openEngine} from '../../engine/driver.js';
+import {withEngine} from '../../measuring/withEngine.js';
 import {describeVideo, MASK, photoFaults, videoFaults} from '../formatChecks.js';
 
-async function faultsOf({media}, source, folder) {
+async function faultsOf({media}, source, scratch) {
   const {type, outputExtension, durationSec, ...size} = await media.probe(source);
   const box = carry(MASK, {x: 0, y: 0, w: 1, h: 1}, wholePicture(size));
   const tracks = [{id: 'box', manual: true, toSec: durationSec, samples: [{sec: 0, box}]}];
-  const outputUri = join(folder, `export.${outputExtension}`);
+  const outputUri = scratch(`export.${outputExtension}`);
   await media.exportMasked(source, {tracks, style: 'solid', outputUri});
   return (type === 'photo' ? photoFaults : videoFaults)(source, outputUri);
 }
@@ -27,12 +26,10 @@ export default async function formats({dir}) {
   if (!existsSync(sources)) return null;
   const names = (await readdir(sources)).filter(name => !/\.(json|md)$/.test(name));
   const figures = {files: names.length, exported: 0, refusedAsHevc: 0, faults: []};
-  const folder = await mkdtemp(join(tmpdir(), 'kerbsight-formats-'));
-  const engine = await openEngine({workers: 1});
-  try {
+  await withEngine({workers: 1}, async (engine, scratch) => {
     for (const name of names) {
       try {
-        const faults = await faultsOf(engine, join(sources, name), folder);
+        const faults = await faultsOf(engine, join(sources, name), scratch);
         if (faults.length === 0) figures.exported++;
         figures.faults.push(...faults.map(fault => `${name}: ${fault}`));
       } catch (error) {
@@ -40,11 +37,8 @@ export default async function formats({dir}) {
         else figures.faults.push(`${name}: ${error.message}`);
       }
     }
-    return figures;
-  } finally {
-    await engine.close();
-    await rm(folder, {recursive: true});
-  }
+  });
+  return figures;
 }
 
 export const floors = ({faults}) => faults;

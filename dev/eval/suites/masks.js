@@ -1,10 +1,7 @@
 // What a mask gives away, on made-up plates. It needs no labelled folder.
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {DEFAULT_STRENGTH, MASK_STYLES} from '@kerbsight/engine/media/maskDefaults.js';
 import sharp from 'sharp';
-import {openEngine} from '../../engine/driver.js';
+import {withEngine} from '../../measuring/withEngine.js';
 import {drawPlate, madeUpNumbers} from '../masks/drawPlate.js';
 import {bestMatchRate} from '../masks/matchCandidates.js';
 import {openReader} from '../masks/openReader.js';
@@ -14,15 +11,15 @@ const NUMBERS = madeUpNumbers(100);
 const ROUNDS = 10;
 const MAX_MATCHED_PERCENT = 5;
 
-async function readExports({browser, media}, folder, strengths) {
-  const read = await openReader(browser, folder);
+async function readExports({browser, media}, scratch, strengths) {
+  const read = await openReader(browser, scratch('reader'));
   const looks = MASK_STYLES.flatMap(style =>
     (style === 'solid' ? [1] : strengths).map(strength => ({style, strength})),
   );
   const figures = {plates: WIDTHS.length, readPlain: 0, masked: 0, readMasked: 0};
   for (const [i, w] of WIDTHS.entries()) {
     const {data, width, height, box} = await drawPlate(NUMBERS[i], w, i);
-    const [uri, outputUri] = [`${w}.png`, 'masked.png'].map(name => join(folder, name));
+    const [uri, outputUri] = [`${w}.png`, 'masked.png'].map(name => scratch(name));
     await sharp(data, {raw: {width, height, channels: 4}}).toFile(uri);
     if ((await read(uri, box)) === NUMBERS[i]) figures.readPlain++;
     const tracks = [{id: uri, kind: 'plate', samples: [{sec: 0, box}]}];
@@ -35,12 +32,12 @@ async function readExports({browser, media}, folder, strengths) {
   return figures;
 }
 
-async function matchedPercent(widths) {
+async function matchedPercent(widths, strength) {
   const figures = {blur: 0, mosaic: 0};
   for (const [i, w] of widths.entries()) {
     const plates = await Promise.all(NUMBERS.map(text => drawPlate(text, w, i)));
     for (const style of Object.keys(figures)) {
-      const rate = bestMatchRate(plates, {style, strength: DEFAULT_STRENGTH}, ROUNDS);
+      const rate = bestMatchRate(plates, {style, strength}, ROUNDS);
       figures[style] = Math.max(figures[style], Math.round(1000 * rate) / 10);
     }
   }
@@ -48,21 +45,14 @@ async function matchedPercent(widths) {
 }
 
 export default async function masks({quick}) {
-  const folder = await mkdtemp(join(tmpdir(), 'kerbsight-masks-'));
-  const engine = await openEngine({workers: 1});
-  try {
-    return {
-      ...(await readExports(
-        engine,
-        folder,
-        quick ? [1, DEFAULT_STRENGTH] : [1, 2, 3, 4, 5, 6, 7, 8, 9, 10],
-      )),
-      matchedPercent: await matchedPercent(quick ? [100] : [60, 100, 300]),
-    };
-  } finally {
-    await engine.close();
-    await rm(folder, {recursive: true});
-  }
+  const strengths = quick ? [1, DEFAULT_STRENGTH] : [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+  return {
+    ...(await withEngine({workers: 1}, (engine, scratch) =>
+      readExports(engine, scratch, strengths),
+    )),
+    matchedPercent: await matchedPercent(quick ? [100] : [60, 100, 300], DEFAULT_STRENGTH),
+    weakestMatchedPercent: quick ? undefined : await matchedPercent([100], 1),
+  };
 }
 
 export const floors = ({plates, readPlain, readMasked, matchedPercent: matched}) =>
