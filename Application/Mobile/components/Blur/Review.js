@@ -56,7 +56,12 @@ export default function Review({source, tracks, find, kicker, onAnother}) {
   async function exportCopy() {
     if (!(await mayUse())) return;
     const trimmed = fromSec > 0 || toSec < source.durationSec;
-    const edit = {tracks: review.tracks, ...review.look, ...(trimmed && {fromSec, toSec})};
+    const edit = {
+      tracks: review.tracks,
+      ...review.look,
+      mute: review.mute,
+      ...(trimmed && {fromSec, toSec}),
+    };
     review.select(null);
     setExportedUri(
       await job.run(options => runBlurJob(services, {source, mode: kind, edit}, options)),
@@ -88,8 +93,12 @@ export default function Review({source, tracks, find, kicker, onAnother}) {
     );
   }
 
+  const soundBlocks = Boolean(source.unsupportedAudio) && !review.mute;
   const ready =
-    review.tracks.some(track => !track.keep) && !review.following && !review.search.running;
+    !soundBlocks &&
+    review.tracks.some(track => !track.keep) &&
+    !review.following &&
+    !review.search.running;
   return (
     <Screen
       kicker={kicker}
@@ -110,7 +119,18 @@ export default function Review({source, tracks, find, kicker, onAnother}) {
         source={source}
         review={review}
         kind={kind}
-        notice={job.error && <ExportFailure error={job.error} />}
+        notice={
+          <>
+            {soundBlocks && (
+              <Banner
+                tone="warning"
+                text={t('blur.soundUnsupported', {codec: source.unsupportedAudio})}
+                action={{title: t('blur.mute'), onPress: () => review.setMute(true)}}
+              />
+            )}
+            {job.error && <ExportFailure error={job.error} />}
+          </>
+        }
       />
     </Screen>
   );

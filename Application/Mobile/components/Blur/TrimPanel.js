@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {formatMoment} from '../../tools/format';
 import AppText from '../Common/AppText';
 import RangeField from '../Common/Player/RangeField';
+import SwitchRow from '../Common/SwitchRow';
 
-export default function TrimPanel({source, playback, review: {trim, setTrim}}) {
+export default function TrimPanel({source, playback, review: {trim, setTrim, mute, setMute}}) {
   const {t} = useTranslation();
   return (
     <>
@@ -21,6 +22,9 @@ export default function TrimPanel({source, playback, review: {trim, setTrim}}) {
       <AppText variant="caption" numeric>
         {t('blur.trimLength', {length: formatMoment(trim.toSec - trim.fromSec)})}
       </AppText>
+      {source.hasAudio && (
+        <SwitchRow icon="volume-xmark" title={t('blur.mute')} value={mute} onChange={setMute} />
+      )}
     </>
   );
 }

@@ -43,6 +43,7 @@ export default function useReview(source, foundTracks, find) {
   const [{tracks, past}, dispatch] = useReducer(reviewReducer, foundTracks, startReview);
   const [look, setLook] = useState({style: DEFAULT_STYLE, strength: DEFAULT_STRENGTH});
   const [trim, setTrim] = useState(source.range);
+  const [mute, setMute] = useState(false);
   const [selectedId, select] = useState(null);
   const [drawing, setDrawing] = useState(false);
   const [unsearched, setUnsearched] = useState(
@@ -70,6 +71,8 @@ export default function useReview(source, foundTracks, find) {
     setLook,
     trim,
     setTrim,
+    mute,
+    setMute,
     unsearched,
     search,
     findRest,
