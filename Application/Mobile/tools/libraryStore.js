@@ -75,17 +75,20 @@ export async function deleteClips(ids) {
   await clips.remove(ids);
 }
 
-/** Deletes a recording's files, clips and results. */
-export async function deleteRecording({files}, id) {
-  if (recordings.get(id)) await files.remove(recordings.get(id).fileUri);
-  await files.remove(detailsFolder(id));
-  await deleteClips(
-    clips
-      .all()
-      .filter(clip => clip.recordingId === id)
-      .map(clip => clip.id),
-  );
-  await recordings.remove([id]);
+/** Deletes recordings with their files, clips and results. */
+export async function deleteRecordings({files}, ids) {
+  const gone = new Set();
+  try {
+    for (const id of ids) {
+      if (recordings.get(id)) await files.remove(recordings.get(id).fileUri);
+      gone.add(id);
+      await files.remove(detailsFolder(id));
+    }
+  } finally {
+    const orphans = clips.all().filter(clip => gone.has(clip.recordingId));
+    await deleteClips(orphans.map(({id}) => id));
+    await recordings.remove([...gone]);
+  }
 }
 
 const holds = new Set();

@@ -1,5 +1,5 @@
 import {scanning} from '../../tools/library/chores';
-import {addRecording, isHeld, recordings} from '../../tools/libraryStore';
+import {addRecording, clips, isHeld, recordings} from '../../tools/libraryStore';
 
 let scans;
 let stop;
@@ -35,6 +35,7 @@ beforeEach(async () => {
       durationSec: 9,
       sizeBytes: 9,
     });
+    await clips.update(id, {hasThumbnail: true});
   }
   stop = scanning.start(services);
   await scanned();

@@ -172,7 +172,7 @@ describe('interruptions', () => {
     const phone = await recordingPhone({segmentSec: 60});
     await phone.pass(20);
     phone.camera.fault = 'call';
-    await phone.pass(100);
+    await phone.pass(80);
     phone.camera.fault = null;
     await phone.pass(30);
     expect(phone.takes.map(({muted}) => muted)).toEqual([false, true, true, false]);

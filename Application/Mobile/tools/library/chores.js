@@ -40,7 +40,8 @@ export const thumbnailing = createChore({
 });
 
 export const scanning = createChore({
-  tables: [recordings, remuxing],
+  tables: [recordings, remuxing, thumbnailing],
+  after: thumbnailing,
   due: () =>
     recordings
       .all()

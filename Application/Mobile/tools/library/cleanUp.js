@@ -1,4 +1,4 @@
-import {clips, deleteRecording, isHeld, recordings} from '../libraryStore';
+import {clips, deleteRecordings, isHeld, recordings} from '../libraryStore';
 import {inTurn} from './filing';
 import {endOf, oldestFirst} from './trips';
 
@@ -45,7 +45,7 @@ export const makeRoom = (services, {keepSince, ...limits}) =>
       // Asked afresh each time, as the user or a job may have claimed a segment meanwhile.
       const [oldest] = removable();
       if (!oldest || endOf(oldest) >= keepSince) break;
-      await deleteRecording(services, oldest.id);
+      await deleteRecordings(services, [oldest.id]);
       spareBytes += oldest.sizeBytes;
       loopBytes -= oldest.sizeBytes;
     }

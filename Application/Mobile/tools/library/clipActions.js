@@ -5,7 +5,7 @@ import {confirm} from '../dialogStore';
 import {
   clips,
   deleteClips,
-  deleteRecording,
+  deleteRecordings,
   holdRecording,
   recordings,
   thumbnailUri,
@@ -13,6 +13,7 @@ import {
 import {notify} from '../notify';
 import {inTurn} from './filing';
 
+const idsOf = records => records.map(({id}) => id);
 const isWhole = clip => clip.id === clip.recordingId;
 
 export const isProtected = (clip, recording) => clip.isViolation || recording.protected;
@@ -57,7 +58,7 @@ export const shareClips = (services, chosen) =>
   });
 
 function deletionWarning(chosen) {
-  const ids = new Set(chosen.map(({id}) => id));
+  const ids = new Set(idsOf(chosen));
   const alsoLost = clips.all().filter(clip => ids.has(clip.recordingId) && !ids.has(clip.id));
   const kept = chosen.filter(clip => isProtected(clip, recordings.get(clip.recordingId)));
   return [
@@ -78,10 +79,10 @@ export async function confirmDelete(services, chosen) {
     danger: true,
   });
   const deleteAll = async () => {
-    for (const clip of chosen) {
-      await services.files.remove(thumbnailUri(clip));
-      await (isWhole(clip) ? deleteRecording(services, clip.id) : deleteClips([clip.id]));
-    }
+    const parts = chosen.filter(clip => !isWhole(clip));
+    for (const clip of parts) await services.files.remove(thumbnailUri(clip));
+    await deleteClips(idsOf(parts));
+    await deleteRecordings(services, idsOf(chosen.filter(isWhole)));
   };
   return agreed && attempt(() => inTurn(deleteAll));
 }

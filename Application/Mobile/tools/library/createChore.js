@@ -7,13 +7,16 @@ const YIELD_MS = 10_000;
  * Background work on one record at a time. `due()` lists the records that need it, most urgent
  * first, and `work(services, record, {signal, onProgress, background})` does it. `use` is a zustand
  * hook over {activeId, fraction, failed}; what failed is tried again at the next launch.
+ * A change in any of `tables` wakes it, and it starts nothing while the chore `after` has work.
  */
-export function createChore({tables, due, work}) {
+export function createChore({tables, due, work, after}) {
   const use = create(() => ({activeId: null, fraction: 0, failed: {}}));
   const pauses = new Set();
   let services = null;
   let running = null;
   let timer = null;
+
+  const next = () => due().find(({id}) => !use.getState().failed[id]);
 
   function wake(delayMs = 0) {
     if (running && !due().some(({id}) => id === use.getState().activeId)) running.abort();
@@ -22,7 +25,7 @@ export function createChore({tables, due, work}) {
 
   async function runNext() {
     timer = null;
-    const record = pauses.size === 0 && due().find(({id}) => !use.getState().failed[id]);
+    const record = pauses.size === 0 && !after?.next() && next();
     if (!record) return;
     running = new AbortController();
     const {signal} = running;
@@ -42,6 +45,7 @@ export function createChore({tables, due, work}) {
 
   return {
     use,
+    next,
 
     /** Returns the way to stop. */
     start(appServices) {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 import {create} from 'zustand';
-import {addWholeClip, clips, deleteRecording, DETAILS_FOLDER, recordings} from '../libraryStore';
+import {addWholeClip, clips, deleteRecordings, DETAILS_FOLDER, recordings} from '../libraryStore';
 import {
   adoptVideo,
   extensionOf,
@@ -57,9 +57,8 @@ async function removeLeftovers(services, keptIds) {
     ...folders.map(({name}) => name),
     ...clips.all().map(clip => clip.recordingId),
   ]);
-  for (const id of ids) {
-    if (!recordings.get(id) && !keptIds.includes(id)) await deleteRecording(services, id);
-  }
+  const orphans = [...ids].filter(id => !recordings.get(id) && !keptIds.includes(id));
+  await deleteRecordings(services, orphans);
   await openSegments.remove(
     openSegments
       .all()

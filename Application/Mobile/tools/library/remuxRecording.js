@@ -1,4 +1,4 @@
-import {holdRecording, isHeld, recordings} from '../libraryStore';
+import {isHeld, recordings} from '../libraryStore';
 import {inTurn, videoUri} from './filing';
 
 // A recording's length is kept in whole seconds, and a kill can cut its last fragment short.
@@ -8,7 +8,6 @@ const LENGTH_SLACK_SEC = 1;
 export async function remuxRecording({files, remuxer}, recording) {
   const {id, fileUri: movUri, durationSec} = recording;
   const draftUri = files.tempUri(`remux-${id}.mp4`);
-  const letGo = holdRecording(id);
   try {
     await remuxer.copyToMp4(movUri, {outputUri: draftUri});
     const copiedSec = await remuxer.measure(draftUri);
@@ -21,12 +20,10 @@ export async function remuxRecording({files, remuxer}, recording) {
       const sizeBytes = await files.size(draftUri);
       await files.move(draftUri, fileUri);
       if (!(await recordings.update(id, {fileUri, sizeBytes}))) await files.remove(fileUri);
-      letGo();
       // A job that is reading the MOV keeps it, and the next launch removes it.
       if (!isHeld(id)) await files.remove(movUri);
     });
   } finally {
-    letGo();
     await files.remove(draftUri);
   }
 }

@@ -4,13 +4,12 @@ import {hasRoom, makeRoom} from '../library/cleanUp';
 import {openSegments} from '../library/filing';
 import {reconcile} from '../library/reconcile';
 import {startCapture} from './capture';
-import {createTrip, MOMENT_REACH_MS} from './trip';
+import {MOMENT_REACH_MS, openTrip} from './trip';
 
 const TICK_MS = 1000;
 const TICKS = {tidy: 5, retry: 2, cameraOpening: 10};
 const EMPTY_BATTERY = 0.03;
-// A weak charger may not keep an empty battery alive, so little is left unfinished at a time.
-const EMPTY_BATTERY_SEGMENT_SEC = 30;
+const SHORT_SEGMENT_SEC = 30;
 // A file that ends this much before its time was ended by the system, as it does for a call.
 const EARLY_END_SEC = 2;
 // A crash is several jolts.
@@ -67,10 +66,9 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     if (!isRunning() || !run.trip || capture) return;
     if (obstacle()) interrupt(obstacle());
     if (!camera) return;
-    const maxSec = Math.min(
-      services.camera.segmentSec(),
-      phone.isEmpty ? EMPTY_BATTERY_SEGMENT_SEC : Infinity,
-    );
+    // A weak charger may not keep an empty battery alive, and a busy microphone may soon be free.
+    const isShort = phone.isEmpty || (get().problem && get().setup.isMicrophoneBusy);
+    const maxSec = Math.min(services.camera.segmentSec(), isShort ? SHORT_SEGMENT_SEC : Infinity);
     run.trip.beginSegment();
     capture = startCapture({camera, maxSec, findFile: run.trip.findFile, onEnd: endSegment});
   }
@@ -150,8 +148,9 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     set({status: 'starting', problem: null, elapsedSec: 0});
     await tidy();
     if (openSegments.all().length > 0) await fileLeftovers();
+    const trip = await openTrip(services, clock);
     if (run !== thisRun || !isRunning()) return;
-    run.trip = createTrip(services, clock);
+    run.trip = trip;
     run.stopTicking = clock.every(TICK_MS, tick);
     beginSegment();
   }
@@ -221,7 +220,7 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     /** `view` is the open camera, as {record, stop}, or null once it has left the screen. */
     setCamera(view) {
       camera = view;
-      if (view && !run && get().problem === 'camera') set({problem: null});
+      if (!run && (!view || get().problem === 'camera')) set({problem: null});
       beginSegment();
     },
 

@@ -16,8 +16,6 @@ import {recordings} from '../libraryStore';
 export const MOMENT_SEC = 30;
 // The margin covers the camera's delay in starting, and lengths kept in whole seconds.
 export const MOMENT_REACH_MS = (MOMENT_SEC + 2) * 1000;
-// File times may be kept in whole seconds.
-const FILE_TIME_SLACK_MS = 1000;
 
 const round = (value, places) => (value === null ? null : Number(value.toFixed(places)));
 const reaches = ({at}, from, to) => from <= at + MOMENT_REACH_MS && to >= at - MOMENT_REACH_MS;
@@ -26,7 +24,8 @@ const reaches = ({at}, from, to) => from <= at + MOMENT_REACH_MS && to >= at - M
  * The books of one trip: its segments, their tracks and the moments that protect them. Every change
  * is made in memory at once, and `save` stores whatever it can, as often as it is called.
  */
-export function createTrip(services, clock) {
+export async function openTrip(services, clock) {
+  const earlierFiles = await listCameraVideos(services).catch(() => []);
   const tripId = randomUUID();
   const moments = lastMoment.all().map(({at}) => ({at: Date.parse(at), isSaved: true}));
   const unfiled = new Set();
@@ -92,14 +91,11 @@ export function createTrip(services, clock) {
     /** Looks for the file that the camera is writing for this segment. */
     async findFile() {
       const segment = current;
-      const taken = [...unfiled]
+      const taken = [...earlierFiles, ...unfiled]
         .filter(other => other !== segment && other.uri)
         .map(({uri}) => nameOf(uri));
       const [file] = (await listCameraVideos(services))
-        .filter(
-          ({name, modifiedAt}) =>
-            !taken.includes(name) && modifiedAt >= segment.startMs - FILE_TIME_SLACK_MS,
-        )
+        .filter(({name}) => !taken.includes(name))
         .sort((a, b) => b.modifiedAt - a.modifiedAt);
       if (file && segment === current) segment.uri = file.uri;
       return file;
