@@ -6,24 +6,32 @@ import {withPictures} from './pictures.js';
 const MAX_SIDE = 1280;
 const INK = {accused: '#FF6470', cleared: '#3DDC97', road: '#FFC24B', edge: 'rgba(1, 9, 20, 0.7)'};
 
+/** A copy of the line on either side of it, so that the paint itself stays in plain view. */
+function rails(line, gap) {
+  if (line.length === 0) return [];
+  const angle = Math.atan2(line.at(-1).y - line[0].y, line.at(-1).x - line[0].x);
+  return [-gap, gap].map(shift =>
+    line.map(({x, y}) => ({x: x - shift * Math.sin(angle), y: y + shift * Math.cos(angle)})),
+  );
+}
+
 function drawMarks(context, {kind, marks: {vehicle, line, lamp}}, video) {
   const zoom = context.canvas.width / video.width;
   const weight = Math.max(video.width, video.height) / 180;
-  const stroke = (colour, trace) => {
+  const stroke = (colour, trace, thickness = 1) => {
     context.beginPath();
     trace();
-    Object.assign(context, {strokeStyle: INK.edge, lineWidth: 1.7 * weight}).stroke();
-    Object.assign(context, {strokeStyle: colour, lineWidth: weight}).stroke();
+    Object.assign(context, {strokeStyle: INK.edge, lineWidth: 1.7 * thickness * weight}).stroke();
+    Object.assign(context, {strokeStyle: colour, lineWidth: thickness * weight}).stroke();
   };
   const outline = (colour, {x, y, w, h}) =>
     stroke(colour, () => context.roundRect(x, y, w, h, 2 * weight));
 
   context.scale(zoom, zoom);
   Object.assign(context, {lineCap: 'round', lineJoin: 'round'});
-  // Dotted, so that the paint beneath can still be seen.
-  context.setLineDash([0, 2.6 * weight]);
-  stroke(INK.road, () => line.forEach(({x, y}) => context.lineTo(x, y)));
-  context.setLineDash([]);
+  rails(line, 3 * weight).forEach(rail =>
+    stroke(INK.road, () => rail.forEach(({x, y}) => context.lineTo(x, y)), 0.5),
+  );
   if (lamp) outline(INK.road, pad(lamp, 3 * weight));
   outline(kind === 'none' ? INK.cleared : INK.accused, pad(vehicle, weight));
 }

@@ -6,6 +6,8 @@ import {best, shareOf, splitWhere} from './numbers.js';
 import {lookTimes, LOOKS_PER_SEC, viewOf} from './view.js';
 
 const SAME_VEHICLE_OVERLAP = 0.5;
+// One vehicle passing behind another shares its box too, but only for a moment.
+const MIN_TWIN_SEC = 0.8;
 const MIN_JUDGED_SEC = 1.2;
 const MIN_JUDGED_WIDTH = 24;
 
@@ -42,14 +44,17 @@ function partCarrying(track, text, plates) {
 }
 
 function areTwins(a, b) {
+  if (Math.min(a.toSec, b.toSec) - Math.max(a.fromSec, b.fromSec) < MIN_TWIN_SEC) return false;
   const shared = lookTimes(Math.max(a.fromSec, b.fromSec), Math.min(a.toSec, b.toSec));
   return shareOf(shared, sec => overlap(boxAt(a, sec), boxAt(b, sec)) > SAME_VEHICLE_OVERLAP) > 0.8;
 }
 
-function vehicleOf(tracks, plates) {
-  const plate = best(plates, ({confidence}) => confidence ?? 0);
+function vehicleOf({own, read}, range) {
+  const plate = best(read, ({confidence}) => confidence ?? 0);
+  const [tracks, plates] = [own, read].map(list => list.flatMap(track => within(track, range)));
   return {
-    id: (plate ?? tracks[0]).id,
+    id: (plate ?? own[0]).id,
+    trackIds: [...read, ...own].map(({id}) => id),
     text: plate?.text,
     plate,
     plates,
@@ -59,15 +64,13 @@ function vehicleOf(tracks, plates) {
 }
 
 /**
- * `{id, text?, plate?, plates, tracks, spans}` for each vehicle in view during `range`, those with
- * a number first. `plate` is the surest of its plate tracks, and `tracks` are its own.
+ * `{id, trackIds, text?, plate?, plates, tracks, spans}` for each vehicle in view during `range`,
+ * those with a number first. `plate` is the surest of its `plates`, and `tracks` are its own.
  */
 export function listVehicles(scan, range = {}) {
-  const inRange = scan.tracks
-    .flatMap(track => within(track, range))
-    .sort((a, b) => a.fromSec - b.fromSec);
-  const plates = inRange.filter(({text}) => text);
-  const tracks = inRange.filter(({kind}) => kind === 'vehicle');
+  const all = scan.tracks.flatMap(track => within(track, {})).sort((a, b) => a.fromSec - b.fromSec);
+  const plates = all.filter(({text}) => text);
+  const tracks = all.filter(({kind}) => kind === 'vehicle');
   const groups = [...new Set(plates.map(({text}) => text))].map(text => ({
     own: tracks.flatMap(track => partCarrying(track, text, plates)),
     read: plates.filter(plate => plate.text === text),
@@ -77,7 +80,7 @@ export function listVehicles(scan, range = {}) {
     if (group) group.own.push(track);
     else groups.push({own: [track], read: []});
   }
-  return groups.map(({own, read}) => vehicleOf(own, read));
+  return groups.map(group => vehicleOf(group, range)).filter(({spans}) => spans.length > 0);
 }
 
 /** The vehicle's box, or failing that its plate's, or null while it is out of view. */

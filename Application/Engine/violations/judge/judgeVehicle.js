@@ -16,7 +16,8 @@ const round = value => Math.round(100 * value) / 100;
 
 function pointsOf({line, foot}) {
   if (!line) return [];
-  if (!line.strokes) return [line.left, line.right].map(x => ({x, y: line.bottom}));
+  if (!line.strokes)
+    {return [line.plainest.left, line.plainest.right].map(x => ({x, y: line.plainest.bottom}));}
   const bottom = Math.max(foot.row, ...line.strokes.map(({to}) => to));
   return Array.from({length: LINE_POINTS + 1}, (_, step) => {
     const y = foot.row + ((bottom - foot.row) * step) / LINE_POINTS;
@@ -24,8 +25,19 @@ function pointsOf({line, foot}) {
   });
 }
 
+/** A few moments from each phase of a finding, in order of time. */
+const witnessesOf = (phases, scale) =>
+  phases
+    .flatMap((readings, phase) =>
+      [0.15, 0.5, 0.85].map(share => {
+        const {sec, foot} = readings[Math.floor(share * readings.length)];
+        return {phase, sec, box: scaleBox(foot.box, 1 / scale)};
+      }),
+    )
+    .sort((a, b) => a.sec - b.sec);
+
 /** A finding as plain data. `marks` go on its still; `witnesses` are the boxes that it rests on. */
-function describe({kind, reason, score, fromSec, toSec, reading, lamp, witnesses = []}, {scale}) {
+function describe({kind, reason, score, fromSec, toSec, reading, lamp, phases = []}, {scale}) {
   return {
     kind,
     reason,
@@ -33,7 +45,7 @@ function describe({kind, reason, score, fromSec, toSec, reading, lamp, witnesses
     sec: reading.sec,
     fromSec: round(fromSec),
     toSec: round(toSec),
-    witnesses: witnesses.map(({sec, foot}) => ({sec, box: scaleBox(foot.box, 1 / scale)})),
+    witnesses: witnessesOf(phases, scale),
     marks: {
       vehicle: scaleBox(reading.foot.box, 1 / scale),
       line: pointsOf(reading).map(({x, y}) => ({x: x / scale, y: y / scale})),

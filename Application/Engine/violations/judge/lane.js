@@ -52,28 +52,43 @@ const steadyRuns = readings =>
       Math.abs(b.offset - a.offset) > Math.min(CLEAR, MAX_WIDTHS_PER_SEC * (b.sec - a.sec)),
   );
 
-/** Each time the vehicle, having been clear of the line on one `side`, went over it. */
+/**
+ * The side from which a vehicle came onto the line, or 0 if that was not seen. One that cuts in
+ * from beside us is first seen whole when it is on the line; then it must go all the way over.
+ */
+function startingSide(before, onLine, after) {
+  if (before.length >= MIN_READINGS) return Math.sign(before.at(-1).offset);
+  if (after.length < MIN_READINGS) return 0;
+  const side = -Math.sign(after[0].offset);
+  const start = [...before, ...onLine].slice(0, MIN_READINGS);
+  return start.every(({offset}) => side * offset > OVER) ? side : 0;
+}
+
+/** Each time the vehicle went over the line from one `side`. */
 export function findCrossings(readings) {
   const isClear = ({offset}) => Math.abs(offset) >= CLEAR;
-  return steadyRuns(readings).flatMap(run => {
-    const phases = splitWhere(run, (a, b) => isClear(a) !== isClear(b));
-    return phases.flatMap((onLine, index) => {
-      const [before, after] = [phases[index - 1], phases[index + 1] ?? []];
-      if (isClear(onLine[0]) || !(before?.length >= MIN_READINGS)) return [];
-      const side = Math.sign(before.at(-1).offset);
-      const over = [...onLine, ...after].filter(({offset}) => side * offset <= OVER);
+  return steadyRuns(readings).flatMap(run =>
+    splitWhere(run, (a, b) => isClear(a) !== isClear(b)).flatMap((onLine, index, all) => {
+      const [before = [], after = []] = [all[index - 1], all[index + 1]];
+      const side = isClear(onLine[0]) ? 0 : startingSide(before, onLine, after);
+      const move = [
+        ...before.slice(-LOOKS_PER_SEC / 2),
+        ...onLine,
+        ...after.slice(0, MIN_READINGS),
+      ];
+      const over = move.filter(({offset}) => side * offset <= OVER);
       const reading = best(onLine, ({offset}) => -Math.abs(offset));
-      if (over.length < MIN_READINGS || reading.rows < MIN_ROWS.crossing) return [];
+      if (!side || over.length < MIN_READINGS || reading.rows < MIN_ROWS.crossing) return [];
       return {
         side,
         fromSec: onLine[0].sec,
         toSec: onLine.at(-1).sec,
         depth: 0.5 - Math.min(...over.map(({offset}) => side * offset)),
         reading,
-        witnesses: [before.at(-1), reading],
+        phases: [move.filter(({sec}) => sec < over[0].sec), over],
       };
-    });
-  });
+    }),
+  );
 }
 
 function judgeCrossing(readings, {side, depth, ...crossing}) {
@@ -103,14 +118,17 @@ function findStraddles(readings) {
         const span = {fromSec: run[0].sec, toSec: run.at(-1).sec};
         const score = 0.7 * solidness(readings, span);
         const reading = run[run.length >> 1];
-        const witnesses = [run[0], reading, run.at(-1)];
-        return {...span, kind: 'other', reason: 'straddling', score, reading, witnesses};
+        const phases = splitWhere(run, each => each === reading);
+        return {...span, kind: 'other', reason: 'straddling', score, reading, phases};
       })
       .filter(({score}) => score > 0)
   );
 }
 
-/** Findings, as `{kind, reason, score, fromSec, toSec, reading}`; lawful moves have kind none. */
+/**
+ * Findings, as `{kind, reason, score, fromSec, toSec, reading, phases}`. `reading` is the telling
+ * moment and `phases` hold the readings before and after. Lawful moves have kind none.
+ */
 export function judgeLane(readings) {
   const crossings = findCrossings(readings).flatMap(crossing => judgeCrossing(readings, crossing));
   return crossings.length > 0 ? crossings : findStraddles(readings);

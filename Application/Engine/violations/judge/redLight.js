@@ -109,6 +109,8 @@ function judgePassage(passage, signals, appearedSec) {
     gone.size <= MAX_SIZE_LEFT * nose.size;
   if (signalPastM > MAX_SIGNAL_BEYOND_LINE_M || !carriedOn) return [];
 
+  const passing = between(run, nose.sec, gone.sec);
+  const phases = splitWhere(passing, ({sec}) => sec === reading.sec);
   const redShare = Math.min(1, red.length / ((gone.sec - fromSec) * LOOKS_PER_SEC));
   const score =
     redShare *
@@ -121,7 +123,7 @@ function judgePassage(passage, signals, appearedSec) {
       score,
       reading,
       lamp,
-      witnesses: [rear, reading, gone],
+      phases,
     },
   ];
 }

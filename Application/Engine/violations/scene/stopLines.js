@@ -40,7 +40,7 @@ function barMarks({bars}, ground) {
     .flat();
 }
 
-/** One frame's places to stop, as `{sec, top, bottom, left, right, nearM, farM, hasCrossing}`. */
+/** One frame's places to stop, each from `nearM` to `farM` ahead; `plainest` is its largest mark. */
 export function findStopLines(frame) {
   const {ground, sec} = frame;
   const marks = [...crossingMarks(frame, ground), ...barMarks(frame, ground)]
@@ -65,6 +65,7 @@ export function findStopLines(frame) {
       right: Math.max(...place.map(mark => mark.right)),
       nearM: ground.ahead(place[0].bottom),
       farM: ground.ahead(top),
+      plainest: best(place, mark => (mark.right - mark.left) * (mark.bottom - mark.top)),
       hasCrossing: place.some(mark => mark.isCrossing),
     };
   });

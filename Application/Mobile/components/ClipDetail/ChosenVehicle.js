@@ -5,7 +5,7 @@ import Banner from '../Common/Banner';
 import PlateDialog from './PlateDialog';
 import {vehicleName} from './vehicleName';
 
-export default function ChosenVehicle({clip, vehicle: {text, spans}, onCorrect}) {
+export default function ChosenVehicle({clip, vehicle: {text, spans}, result, onCorrect}) {
   const {t} = useTranslation();
   const [editing, setEditing] = useState(false);
   return (
@@ -13,10 +13,14 @@ export default function ChosenVehicle({clip, vehicle: {text, spans}, onCorrect})
       <Banner
         icon="car-rear"
         title={vehicleName(text)}
-        text={t('clip.vehicle.inView', {
-          from: formatMoment(spans[0].fromSec - clip.startSec),
-          to: formatMoment(spans.at(-1).toSec - clip.startSec),
-        })}
+        text={
+          result
+            ? t(`clip.kind.${result.kind}`)
+            : t('clip.vehicle.inView', {
+                from: formatMoment(spans[0].fromSec - clip.startSec),
+                to: formatMoment(spans.at(-1).toSec - clip.startSec),
+              })
+        }
         action={{
           icon: 'pen',
           title: t(text ? 'clip.plate.correct' : 'clip.plate.add'),

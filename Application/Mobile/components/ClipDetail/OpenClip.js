@@ -53,8 +53,8 @@ export default function OpenClip({clip, recording}) {
   return (
     <Screen
       scroll={false}
-      kicker={subtitle}
-      title={title}
+      kicker={recording.imported ? title : subtitle}
+      title={recording.imported ? t('clip.imported') : title}
       actions={
         <IconButton
           icon="share-nodes"
@@ -68,6 +68,7 @@ export default function OpenClip({clip, recording}) {
           scan={plateScan.scan}
           vehicles={vehicles}
           onShow={scroller.toCard}
+          onEvidence={actionsOn(currentSubject).onEvidence}
         />
       }>
       <ScrollView
@@ -77,7 +78,7 @@ export default function OpenClip({clip, recording}) {
         contentContainerStyle={styles.content}>
         <ClipPlayer {...parts} scan={plateScan.scan} />
         <Plates {...parts} plateScan={plateScan} />
-        {vehicles.results.map(result => (
+        {[...new Set([...vehicles.chosenResults, ...vehicles.results])].map(result => (
           <ResultCard
             key={result.id}
             clip={clip}

@@ -68,7 +68,12 @@ export default function Plates({clip, recording, playback, plateScan, vehicles})
         />
       )}
       {vehicles.chosen ? (
-        <ChosenVehicle clip={clip} vehicle={vehicles.chosen} onCorrect={vehicles.correct} />
+        <ChosenVehicle
+          clip={clip}
+          vehicle={vehicles.chosen}
+          result={vehicles.chosenResults[0]}
+          onCorrect={vehicles.correct}
+        />
       ) : read.length > 0 ? (
         <AppText variant="caption">{t('clip.plates.hint')}</AppText>
       ) : (

@@ -1,10 +1,11 @@
 import {canBeJudged} from '@kerbsight/engine/violations/vehicles.js';
 import {useTranslation} from 'react-i18next';
 import {describeJobError} from '../../tools/describeJobError';
+import {ask} from '../../tools/dialogStore';
 import {useIsVip} from '../../tools/entitlementStore';
 import {useUsesLeft} from '../../tools/quotaStore';
 import {useServices} from '../../tools/ServicesContext';
-import {recogniseVehicle} from '../../tools/violations/recognition';
+import {isViolation, recogniseVehicle} from '../../tools/violations/recognition';
 import AppText from '../Common/AppText';
 import Banner from '../Common/Banner';
 import Button from '../Common/Button';
@@ -22,14 +23,29 @@ function Cost() {
   );
 }
 
-/** The screen's main action, for the chosen vehicle. `onShow` is given the result to bring into view. */
-export default function RecogniseBar({clip, scan, vehicles: {chosen, chosenResults}, onShow}) {
+/** The screen's main action, for the chosen vehicle. `onShow` is given each fresh result. */
+export default function RecogniseBar({
+  clip,
+  scan,
+  vehicles: {chosen, chosenResults},
+  onShow,
+  onEvidence,
+}) {
   const {t} = useTranslation();
   const services = useServices();
   const mayUse = useQuotaGate();
   const job = useJob();
 
   async function start() {
+    if (!canBeJudged(chosen, scan)) {
+      await ask({
+        title: t('clip.recognise.tooBrief'),
+        text: t('clip.recognise.tooBriefText'),
+        choices: [],
+        cancelTitle: t('common.close'),
+      });
+      return;
+    }
     if (!(await mayUse())) return;
     const found = await job.run(options =>
       recogniseVehicle(services, {clip, scan, vehicle: chosen}, options),
@@ -41,18 +57,10 @@ export default function RecogniseBar({clip, scan, vehicles: {chosen, chosenResul
   if (chosenResults.length > 0) {
     return (
       <Button
-        icon="list-check"
-        title={t('clip.recognise.show')}
-        onPress={() => onShow(chosenResults[0])}
-      />
-    );
-  }
-  if (chosen && !canBeJudged(chosen, scan)) {
-    return (
-      <Banner
-        icon="stopwatch"
-        title={t('clip.recognise.tooBrief')}
-        text={t('clip.recognise.tooBriefText')}
+        variant={chosenResults.some(isViolation) ? 'primary' : 'secondary'}
+        icon="file-shield"
+        title={t('clip.actions.evidence')}
+        onPress={onEvidence}
       />
     );
   }

@@ -6,8 +6,7 @@ import {withUse} from '../quotaStore';
 export const isViolation = result => result.kind !== 'none';
 
 /** Whether `trackId` is one of the vehicle's. A vehicle's own id can change when a plate is corrected. */
-export const ownsTrack = (vehicle, trackId) =>
-  [...vehicle.plates, ...vehicle.tracks].some(({id}) => id === trackId);
+export const ownsTrack = (vehicle, trackId) => vehicle.trackIds.includes(trackId);
 
 /** A clip's own results and those of its recording that fall inside it, newest first. */
 export const resultsOf = (clip, all = results.all()) =>

@@ -1,0 +1,89 @@
+import {quotaMonth} from '@kerbsight/rules';
+import {unzipSync} from 'fflate';
+import {createHash} from 'node:crypto';
+import {readFile, writeFile} from 'node:fs/promises';
+import {expect, test} from '../support/fixtures.js';
+import {describeVideo} from '../support/patternVideo.js';
+import {chip, openDrive, SLOW} from '../support/recognitionFlow.js';
+import {
+  startRecording,
+  stopRecording,
+  videoRows,
+  waitForRecordings,
+} from '../support/recordFlow.js';
+
+const openEvidence = page => page.getByRole('button', {name: 'Export evidence'}).click();
+
+/** Prepares and shares everything. Checks each file against the copied summary, and returns both. */
+async function shareEvidence(page, phone) {
+  await phone.button('Prepare the files').click();
+  await phone.button('Copy the summary').click(SLOW);
+  await expect(phone.text('These files are not blurred')).toBeVisible();
+  const download = page.waitForEvent('download', SLOW);
+  await phone.button('Share all').click();
+  const {'summary.txt': packed, ...files} = unzipSync(
+    await readFile(await (await download).path()),
+  );
+  const [{text: summary}] = await phone.events('copied');
+  expect(Buffer.from(packed).toString()).toBe(summary);
+  for (const [name, bytes] of Object.entries(files)) {
+    const hash = createHash('sha256').update(bytes).digest('hex');
+    expect(summary).toContain(`${name} (${bytes.length} bytes)\nSHA-256 ${hash}`);
+    await writeFile(test.info().outputPath(name), bytes);
+  }
+  return {names: Object.keys(files), summary};
+}
+
+test('with no use left, recognition offers VIP but evidence is free and invents nothing', async ({
+  page,
+  phone,
+}) => {
+  const month = quotaMonth(new Date());
+  const state = {deviceId: 'phone', ledgers: {[month]: {month, used: 3}}};
+  await phone.open({storage: {quota: {version: 1, state}}, controls: {device: {online: false}}});
+  await openDrive(page, phone, {scenario: 'green', seconds: 3});
+  await chip(page, 'KS24TRX').click(SLOW);
+  await phone.button('Auto-recognise').click();
+  await expect(phone.button('Get VIP')).toBeVisible();
+  await phone.button('Not now').click();
+
+  await openEvidence(page);
+  await expect(phone.text('Time and place unknown')).toBeVisible();
+  const {names, summary} = await shareEvidence(page, phone);
+  expect(names.map(name => name.replace('kerbsight-evidence-', ''))).toEqual([
+    'original.mp4',
+    'stamped.mp4',
+    'still-1.jpg',
+    'still-2.jpg',
+    'still-3.jpg',
+    'plate.jpg',
+  ]);
+  expect(summary).toContain(
+    'Plate: KS24TRX\nTime: unknown (imported video)\nPlace: unknown (imported video)',
+  );
+});
+
+test('evidence of a recording joins its segments and gives the time, place and speed', async ({
+  page,
+  phone,
+}) => {
+  await phone.open({controls: {camera: {segmentSec: 3, fps: 10}}});
+  await startRecording(page, phone);
+  await waitForRecordings(page, 2);
+  await stopRecording(page, phone);
+  await videoRows(page).last().click();
+  await expect(phone.text('40 km/h')).toBeVisible();
+  await chip(page, 'KS24TRX').waitFor(SLOW);
+
+  await openEvidence(page);
+  await chip(page, 'KS24TRX').click();
+  await expect(phone.text(/Recorded .* ago/)).toBeVisible();
+  await expect(phone.text('joined from 2 segments')).toBeVisible();
+  const {names, summary} = await shareEvidence(page, phone);
+  expect(summary).toMatch(
+    /Plate: KS24TRX\nTime: 20\d\d-.* UTC.*\nPlace: \d+\.\d{5}°.*\n.*40 km\/h/,
+  );
+  expect(summary).toContain('Two segments are joined');
+  const {times} = await describeVideo(test.info().outputPath(names[0]));
+  expect(times.at(-1) / 1e4).toBeGreaterThan(4);
+});
