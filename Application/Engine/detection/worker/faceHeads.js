@@ -8,8 +8,8 @@ const SAME_FACE_OVERLAP = 0.3;
 const anchorGrid = (size, count) =>
   Array.from({length: count * count}, (_, index) => ({
     size,
-    dx: size * (((index % count) + 0.5) / count - 0.5),
-    dy: size * ((Math.floor(index / count) + 0.5) / count - 0.5),
+    dy: size * (((index % count) + 0.5) / count - 0.5),
+    dx: size * ((Math.floor(index / count) + 0.5) / count - 0.5),
   }));
 
 const FACE_BOXES_LEVELS = [
