@@ -1,5 +1,6 @@
 import {PLAN_MONTHS} from '@kerbsight/mobile/tools/account/subscriptions';
 import {codedError} from '@kerbsight/mobile/tools/codedError';
+import {isVip} from '@kerbsight/rules';
 import dayjs from 'dayjs';
 import {useBilling} from '../accountControls';
 import {noteEvent, useDevice} from '../controls';
@@ -52,7 +53,9 @@ export const billing = {
   async purchase(plan) {
     const result = showSheet();
     const standing = result === 'success' ? 'renewing' : result;
-    useBilling.setState({subscription: plan, standing, endsAt: null});
+    // A change of plan that awaits payment leaves the present plan running.
+    const waitsBehindPlan = result === 'pending' && isVip(heldEntitlements());
+    if (!waitsBehindPlan) useBilling.setState({subscription: plan, standing, endsAt: null});
     if (result === 'pending') throw codedError('pending');
     return heldEntitlements();
   },

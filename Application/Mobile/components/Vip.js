@@ -1,3 +1,4 @@
+import {PLANS} from '@kerbsight/rules';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../tools/ServicesContext';
@@ -33,8 +34,10 @@ export default function Vip({route}) {
   const selling = !membership.lifetime;
   const offer = plans?.find(({plan}) => plan === (choice ?? membership.plan)) ?? plans?.[0];
   const canBuy = selling && offer && offer.plan !== membership.plan;
-  // A purchase that was pending has since gone through.
-  const failure = store.failure?.name === membership.plan ? null : store.failure;
+  // A purchase's notice goes once that plan is held, or another is chosen.
+  const about = store.failure?.name;
+  const outdated = PLANS.includes(about) && !(canBuy && about === offer.plan);
+  const failure = outdated ? null : store.failure;
 
   return (
     <Screen

@@ -1,4 +1,5 @@
 import {callApi} from '../api';
+import {forgetContributions} from '../contribute/submissions';
 import {closeSession, openSession} from '../sessionStore';
 import {refreshAccount} from './refreshAccount';
 
@@ -36,6 +37,7 @@ export async function deleteAccount(services) {
     if (error.code === 'unauthorized') return false;
     if (error.code !== 'notFound') throw error;
   }
+  await forgetContributions(services);
   await closeSession(services);
   return true;
 }
