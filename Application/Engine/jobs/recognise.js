@@ -1,5 +1,6 @@
 import {openVideo} from '../media/openVideo.js';
 import {writeAnnotatedStill} from '../violations/annotate.js';
+import {followOn} from '../violations/followOn.js';
 import {conclude, isViolation} from '../violations/judge/conclude.js';
 import {judgeVehicle} from '../violations/judge/judgeVehicle.js';
 import {createObserver} from '../violations/observe/observeVideo.js';
@@ -10,7 +11,7 @@ import {leadInOf, windowsOf} from '../violations/windows.js';
 const FRAMES_SHARE = 0.95;
 
 /** Each vehicle's findings from all of its windows, before they are checked and merged. */
-async function judgeWindows(video, {tracks, vehicles}, job) {
+async function judgeWindows(video, {uri, tracks, vehicles}, job) {
   const windows = vehicles
     .flatMap(vehicle => vehicle.spans.flatMap(windowsOf).map(secs => ({vehicle, secs})))
     .sort((a, b) => a.secs[0] - b.secs[0]);
@@ -23,11 +24,12 @@ async function judgeWindows(video, {tracks, vehicles}, job) {
     for (const {vehicle, secs} of windows) {
       const observations = await observer.observe(secs);
       observations.unshift(...(await observer.observe(leadInOf(observations))));
-      await job.stage('judge', () =>
-        findings
-          .get(vehicle)
-          .push(...judgeVehicle(buildScene(observations, observer.view), vehicle.tracks)),
-      );
+      const scene = await job.stage('judge', () => buildScene(observations, observer.view));
+      const found = await job.stage('judge', () => judgeVehicle(scene, vehicle.tracks));
+      if (!found.some(({kind}) => kind === 'redLight')) {
+        found.push(...(await followOn({uri, video, observer}, scene, vehicle.tracks, job)));
+      }
+      findings.get(vehicle).push(...found);
       // Lets a cancel or the watchdog's ping through between vehicles.
       await new Promise(resolve => setTimeout(resolve));
       job.signal.throwIfAborted();
@@ -42,8 +44,8 @@ async function judgeWindows(video, {tracks, vehicles}, job) {
  * What each of `vehicles` did, as a list of findings each. `tracks` are all the scan's vehicle
  * tracks. With `stillPrefix`, every finding gets an annotated JPEG, named in its `stillUri`.
  */
-export default async function recognise({uri, stillPrefix, ...params}, job) {
-  const video = await openVideo(uri, job);
+export default async function recognise({stillPrefix, ...params}, job) {
+  const video = await openVideo(params.uri, job);
   try {
     const verdicts = [];
     for (const findings of await judgeWindows(video, params, job)) {

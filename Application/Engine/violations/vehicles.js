@@ -3,12 +3,11 @@
 import {overlap} from '../geometry.js';
 import {boxAt, trackSpan} from '../tracking/trackBoxes.js';
 import {best, shareOf, splitWhere} from './numbers.js';
-import {lookTimes, LOOKS_PER_SEC, viewOf} from './view.js';
+import {lookTimes, MIN_JUDGED_LOOKS, viewOf} from './view.js';
 
 const SAME_VEHICLE_OVERLAP = 0.5;
 // One vehicle passing behind another shares its box too, but only for a moment.
 const MIN_TWIN_SEC = 0.8;
-const MIN_JUDGED_SEC = 1.2;
 const MIN_JUDGED_WIDTH = 24;
 
 /** Spans that touch or overlap, joined and in order. */
@@ -93,5 +92,5 @@ export function canBeJudged({tracks, spans}, size) {
   const looks = spans
     .flatMap(({fromSec, toSec}) => lookTimes(fromSec, toSec))
     .filter(sec => tracks.some(track => boxAt(track, sec)?.w >= leastWidth));
-  return looks.length >= MIN_JUDGED_SEC * LOOKS_PER_SEC;
+  return looks.length >= MIN_JUDGED_LOOKS;
 }

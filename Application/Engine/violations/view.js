@@ -4,6 +4,9 @@ const VIEW_PIXELS = 960 * 540;
 
 export const LOOKS_PER_SEC = 10;
 
+/** In fewer looks than this, no manoeuvre can be told from a wobbling box. */
+export const MIN_JUDGED_LOOKS = 12;
+
 /** The size at which a picture is observed; `scale` is view pixels per pixel of the picture. */
 export function viewOf({width, height}) {
   const scale = Math.sqrt(VIEW_PIXELS / (width * height));

@@ -4,6 +4,7 @@ import {best} from '../numbers.js';
 const SAME_EVENT_SEC = 1;
 // Of the things that can be said for a vehicle, the last is the most worth telling.
 const LAWFUL_REASONS = [
+  'tooBrief',
   'unclear',
   'nothingSeen',
   'doubted',

@@ -3,7 +3,7 @@ import {pathOf} from '../scene/buildScene.js';
 import {lineAt} from '../scene/laneLines.js';
 import {isMeasurable, readAgainstLine} from '../scene/laneReadings.js';
 import {readAgainstStopLine} from '../scene/stopReadings.js';
-import {scaleBox} from '../view.js';
+import {MIN_JUDGED_LOOKS, scaleBox} from '../view.js';
 import {judgeLane} from './lane.js';
 import {judgeRedLight} from './redLight.js';
 
@@ -16,8 +16,9 @@ const round = value => Math.round(100 * value) / 100;
 
 function pointsOf({line, foot}) {
   if (!line) return [];
-  if (!line.strokes)
-    {return [line.plainest.left, line.plainest.right].map(x => ({x, y: line.plainest.bottom}));}
+  if (!line.strokes) {
+    return [line.plainest.left, line.plainest.right].map(x => ({x, y: line.plainest.bottom}));
+  }
   const bottom = Math.max(foot.row, ...line.strokes.map(({to}) => to));
   return Array.from({length: LINE_POINTS + 1}, (_, step) => {
     const y = foot.row + ((bottom - foot.row) * step) / LINE_POINTS;
@@ -78,10 +79,12 @@ function judgePath({view, laneLines, stopLines, signals}, path) {
 function acquittal(path) {
   const couldBeJudged = foot => isMeasurable(foot) && foot.frame.lines.length > 0;
   const score = 0.9 * shareOf(path, couldBeJudged);
+  const isBrief = path.filter(isMeasurable).length < MIN_JUDGED_LOOKS;
+  const reason = score >= MIN_CLEAR_SCORE ? 'nothingSeen' : 'unclear';
   const foot = best(path, each => each.width * (couldBeJudged(each) ? 1 : 0.01));
   return {
     kind: 'none',
-    reason: score >= MIN_CLEAR_SCORE ? 'nothingSeen' : 'unclear',
+    reason: isBrief ? 'tooBrief' : reason,
     score,
     fromSec: foot.sec,
     toSec: foot.sec,
@@ -101,7 +104,7 @@ export function judgeVehicle(scene, tracks) {
   const innocent = acquittal(paths.flat());
   const findings = paths
     .flatMap(path => judgePath(scene, path))
-    .filter(({kind}) => kind !== 'none' || innocent.reason !== 'unclear');
+    .filter(({kind}) => kind !== 'none' || innocent.reason === 'nothingSeen');
   return [innocent, ...findings].map(finding =>
     describe({score: innocent.score, ...finding}, scene.view),
   );

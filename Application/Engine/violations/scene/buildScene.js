@@ -2,7 +2,7 @@
 import {clamp} from '../../geometry.js';
 import {between, median} from '../numbers.js';
 import {focalLength} from '../view.js';
-import {footprintOf, shapeOf} from './footprint.js';
+import {footprintOf, mendCutFootprints, shapeOf} from './footprint.js';
 import {findLaneLines, followLaneLines} from './laneLines.js';
 import {roadsideFlow} from './ownMotion.js';
 import {followSignals} from './signals.js';
@@ -62,9 +62,11 @@ export function buildScene(observations, view) {
 
 /** A vehicle's footprint in each frame that shows it, with that `frame` and its `sec`. */
 export const pathOf = ({frames, view}, vehicleId) =>
-  frames.flatMap(frame => {
-    const vehicle = frame.vehicles.find(({id}) => id === vehicleId);
-    return vehicle
-      ? {sec: frame.sec, frame, label: vehicle.label, ...footprintOf(vehicle, frame, view)}
-      : [];
-  });
+  mendCutFootprints(
+    frames.flatMap(frame => {
+      const vehicle = frame.vehicles.find(({id}) => id === vehicleId);
+      return vehicle
+        ? {sec: frame.sec, frame, label: vehicle.label, ...footprintOf(vehicle, frame, view)}
+        : [];
+    }),
+  );

@@ -1,5 +1,6 @@
 // Where a vehicle meets the road, from its box.
 import {area, intersection, overlap} from '../../geometry.js';
+import {best} from '../numbers.js';
 import {focalLength} from '../view.js';
 
 const CAR = {widthM: 1.8, lengthInWidths: 1.5};
@@ -11,6 +12,7 @@ const SHAPES = {
   bicycle: {widthM: 0.6, lengthInWidths: 2},
 };
 const EDGE_PIXELS = 4;
+const MENDING = {withinSec: 2, leastShare: 0.6};
 const MAX_HIDDEN_SHARE = 0.25;
 const SAME_VEHICLE_OVERLAP = 0.6;
 
@@ -38,6 +40,7 @@ export function footprintOf(vehicle, {horizon, vehicles}, view) {
   const width = w / (1 + (shapeOf(vehicle.label).lengthInWidths * aside) / focalLength(view));
   return {
     box: vehicle.box,
+    side: isLeft ? -1 : 1,
     row: y + h,
     x: isLeft ? x + width / 2 : x + w - width / 2,
     width,
@@ -45,4 +48,22 @@ export function footprintOf(vehicle, {horizon, vehicles}, view) {
     isCutBelow: y + h > view.height - EDGE_PIXELS,
     isHidden: isHidden(vehicle, vehicles),
   };
+}
+
+/**
+ * Mends the footprints that the side of the picture cuts a little. A vehicle keeps its shape, so
+ * its height gives its width, and its inner edge is still in view.
+ */
+export function mendCutFootprints(path) {
+  const whole = path.filter(foot => !foot.isCutAtSide && !foot.isCutBelow);
+  return path.map(foot => {
+    if (!foot.isCutAtSide) return foot;
+    const model = best(whole, ({sec}) => -Math.abs(sec - foot.sec));
+    if (!(Math.abs(model?.sec - foot.sec) <= MENDING.withinSec)) return foot;
+    const width = Math.max(foot.width, (foot.box.h * model.width) / model.box.h);
+    if (foot.width < MENDING.leastShare * width) return foot;
+    const hiddenWidth = foot.box.w * (width / foot.width - 1);
+    const x = foot.x + foot.side * (hiddenWidth - (width - foot.width) / 2);
+    return {...foot, x, width, isCutAtSide: false};
+  });
 }

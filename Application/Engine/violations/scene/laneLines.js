@@ -1,4 +1,5 @@
 // Gathers strokes into the lines that run along the road, and follows each line through time.
+import {clamp} from '../../geometry.js';
 import {best, linkChains, sum} from '../numbers.js';
 import {strokeAt, strokeLength} from '../observe/strokes.js';
 import {aimError} from './vanishingPoint.js';
@@ -8,6 +9,7 @@ const MIN_ROWS_BELOW_HORIZON = 6;
 const WIDTH_PER_ROW = {least: 0.02, most: 0.5};
 const BLUR_PIXELS = 4;
 const MIN_LINE_LENGTH = 16;
+const TRUSTED_LENGTH = 100;
 // Long enough to bridge the gap between two dashes at town speeds.
 const LOST_SEC = 0.75;
 
@@ -27,11 +29,22 @@ function isPaint(stroke, horizon) {
   );
 }
 
-/** The column at which a line meets `row`. Past its paint it heads for the vanishing point. */
+/**
+ * Columns a row. A short stroke is taken to head for the vanishing point. A long one is believed,
+ * since the lines of a slip road or a bend do not all meet there.
+ */
+function slopeOf(stroke, horizon) {
+  const row = middleRow(stroke);
+  const towardsHorizon = (strokeAt(stroke, row) - horizon.x) / (row - horizon.y);
+  const trust = clamp(strokeLength(stroke) / TRUSTED_LENGTH, 0, 1) ** 2;
+  return towardsHorizon + trust * (stroke.slope - towardsHorizon);
+}
+
+/** The column at which a line, carried on past its paint if need be, meets `row`. */
 export function lineAt({strokes, horizon}, row) {
   const stroke = best(strokes, each => -rowsApart(each, row));
-  const end = Math.min(stroke.to, Math.max(stroke.from, row));
-  return horizon.x + ((strokeAt(stroke, end) - horizon.x) * (row - horizon.y)) / (end - horizon.y);
+  const end = clamp(row, stroke.from, stroke.to);
+  return strokeAt(stroke, end) + slopeOf(stroke, horizon) * (row - end);
 }
 
 /** Under 1 if `stroke` carries on where `line` leaves off. */
@@ -55,9 +68,7 @@ export function findLaneLines({sec, strokes, horizon}) {
     if (line && misfit(line, stroke) < 1) {
       line.strokes.push(stroke);
     } else {
-      const row = middleRow(stroke);
-      const side = (strokeAt(stroke, row) - horizon.x) / (row - horizon.y);
-      lines.push({sec, strokes: [stroke], horizon, side});
+      lines.push({sec, strokes: [stroke], horizon, side: slopeOf(stroke, horizon)});
     }
   }
   return lines.filter(line => paintLength(line) >= MIN_LINE_LENGTH);

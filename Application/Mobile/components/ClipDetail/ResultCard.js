@@ -18,7 +18,10 @@ const LOOKS = {
   other: {icon: 'triangle-exclamation', tone: 'warning'},
   none: {icon: 'circle-check', tone: 'success'},
 };
-const UNSURE = {reasons: ['unclear', 'doubted'], look: {icon: 'circle-question', tone: 'neutral'}};
+const UNSURE = {
+  reasons: ['tooBrief', 'unclear', 'doubted'],
+  look: {icon: 'circle-question', tone: 'neutral'},
+};
 
 export default function ResultCard({clip, result, onReplay, onSave, onEvidence, ...card}) {
   const {t} = useTranslation();
@@ -86,7 +89,7 @@ const styles = StyleSheet.create({
   words: {flex: 1},
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   still: {aspectRatio: 16 / 9, backgroundColor: colors.black, borderRadius: radius.md},
-  moment: {bottom: space.sm, left: space.sm, position: 'absolute'},
+  moment: {left: space.sm, position: 'absolute', top: space.sm},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   action: {flexGrow: 1},
   statement: {borderTopColor: colors.border, borderTopWidth: 1, paddingTop: space.md},

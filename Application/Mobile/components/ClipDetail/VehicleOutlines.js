@@ -8,7 +8,7 @@ import {usePlayhead} from '../Common/Player/usePlayback';
 import Touchable from '../Common/Touchable';
 import {vehicleName} from './vehicleName';
 
-const MIN_WIDTH_DP = 12;
+const MIN_WIDTH_DP = 14;
 
 /** Outlines the chosen vehicle. In a paused picture the others are outlined too, to be tapped. */
 export default function VehicleOutlines({playback, vehicles, size, scale}) {

@@ -52,7 +52,7 @@ export function recogniseVehicle({engine}, {clip, scan, vehicle}, options) {
       ),
     );
   };
-  return withUse(work, stored => stored.length > 0).finally(letGo);
+  return withUse(work, stored => stored.some(({reason}) => reason !== 'tooBrief')).finally(letGo);
 }
 
 /** Puts a vehicle's new number on the results and clips that name it. */
