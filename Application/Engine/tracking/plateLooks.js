@@ -1,6 +1,6 @@
 // Chooses where the text finder looks on a stop. Looks go where there is most that is new to see.
 import {area, clipTo, overlap, pad} from '../geometry.js';
-import {boxOf} from './tracker.js';
+import {boxOf, isHeld} from './tracker.js';
 import {winner} from './vote.js';
 
 // On a smaller vehicle a plate is under 25 pixels wide. Once found, it is followed back from there.
@@ -16,8 +16,6 @@ const VEHICLE_GAP_SEC = {searching: 0.3, fruitless: 0.75, plateHeld: 2};
 const FRUITLESS_LOOKS = 2;
 const PLATE_GAP_SEC = {unconfirmed: 0.3, onVehicle: 0.6, alone: 2};
 const PLATE_MODEL_WIDTH = 72;
-
-const isHeld = track => track.path.at(-1).held;
 
 const resizeSince = (look, box) => 1 - overlap({...box, x: 0, y: 0}, {...look.box, x: 0, y: 0});
 

@@ -47,7 +47,7 @@ export async function scanTracks(video, {find, fromSec = 0, toSec}, job) {
     await job.stage('look', () =>
       Promise.all([
         plates?.inspect(stop.picture, frame, found?.texts),
-        faces?.inspect(stop.picture, frame, found?.heads),
+        faces?.inspect(stop.picture, found?.heads),
       ]),
     );
     if (stop.endsShot) trackers.forEach(tracker => tracker.endShot());

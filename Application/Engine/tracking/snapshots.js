@@ -1,7 +1,8 @@
 // Decodes a video into snapshots, {grey, keep, close}, which outlast the decoder's own frames.
-// `keep()` resolves to an upright full-size copy that holds none of a hardware decoder's few buffers.
+// `keep()` resolves to a full-size copy, {draw, close}, that holds none of a decoder's few buffers.
 import {createContext, freeCanvas, pixelsOf} from '../media/canvas.js';
 import {drawUpright} from '../media/drawUpright.js';
+import {createFrameStore} from '../media/frameStore.js';
 import {createPlanePainter, repaintOnCanvas} from '../media/repaint.js';
 import {greyFrame, greyOfRgba, greySize, shrinkPlane} from './greyFrame.js';
 
@@ -13,30 +14,27 @@ const TRIAL_GAP_SEC = 1;
 /** The caller closes each snapshot. The last frame of the range always gives one. */
 export async function* snapshotsOf(video, {fromSec, toSec}) {
   const planes = createPlanePainter(video);
+  const store = createFrameStore(video);
   const small = createContext(greySize(video), {alpha: false});
-  let large;
 
   // Reading the luma plane takes a tenth of the time that a canvas needs to convert and scale.
   async function fromPlanes({sec, sample}) {
-    let image;
-    const copy = await planes.repaint(sample, surface => {
-      image = shrinkPlane(surface.planes[0], video);
-    });
-    return {
-      grey: greyFrame(sec, image, video),
-      keep: () => copy.clone(),
-      close: () => copy.close(),
-    };
+    const surface = await planes.read(sample);
+    const {clone, close} = store(surface, sample.colorSpace);
+    return {grey: greyFrame(sec, shrinkPlane(surface.planes[0], video), video), keep: clone, close};
   }
 
   function fromCanvas({sec, sample}) {
     drawUpright(sample, small.canvas);
     const copy = sample.clone();
-    return {
-      grey: greyFrame(sec, greyOfRgba(pixelsOf(small)), video),
-      keep: () => repaintOnCanvas(copy, (large ??= createContext(video, {alpha: false})), () => {}),
-      close: () => copy.close(),
-    };
+    async function keep() {
+      const large = createContext(video, {alpha: false});
+      const kept = await repaintOnCanvas(copy, large, () => {});
+      freeCanvas(large.canvas);
+      return {draw: canvas => drawUpright(kept, canvas), close: () => kept.close()};
+    }
+    const grey = greyFrame(sec, greyOfRgba(pixelsOf(small)), video);
+    return {grey, keep, close: () => copy.close()};
   }
 
   const lastSec = Math.min(toSec ?? Infinity, video.durationSec) - MIN_GAP_SEC;
@@ -55,6 +53,6 @@ export async function* snapshotsOf(video, {fromSec, toSec}) {
       yield inPlanes && planes.takes(frame.sample) ? await fromPlanes(frame) : fromCanvas(frame);
     }
   } finally {
-    [small, large].forEach(context => context && freeCanvas(context.canvas));
+    freeCanvas(small.canvas);
   }
 }

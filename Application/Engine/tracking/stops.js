@@ -2,7 +2,6 @@
 // since the stop before. The last is the stop's own, and `picture()` gives that one at full size.
 import {clamp} from '../geometry.js';
 import {createContext, freeCanvas} from '../media/canvas.js';
-import {drawUpright} from '../media/drawUpright.js';
 import {createSampler, isCut} from './sampling.js';
 import {snapshotsOf} from './snapshots.js';
 
@@ -32,17 +31,17 @@ function createPictures(size) {
   const spare = [];
   const open = new Set();
   return {
-    add(sample) {
+    add(kept) {
       let canvas;
       const release = () => {
         open.delete(release);
-        sample.close();
+        kept.close();
         if (canvas) spare.push(canvas);
       };
       open.add(release);
       const picture = () => {
-        if (!canvas) drawUpright(sample, (canvas = spare.pop() ?? createContext(size).canvas));
-        sample.close();
+        if (!canvas) kept.draw((canvas = spare.pop() ?? createContext(size).canvas));
+        kept.close();
         return canvas;
       };
       return {picture, release};

@@ -21,6 +21,8 @@ const CLEAN_FIT = 0.5;
 
 export const boxOf = track => track.path.at(-1).box;
 
+export const isHeld = track => track.path.at(-1).held;
+
 export const secSeen = track => track.path[track.seenAt].sec;
 
 /** How a track's `carrier`, itself a track, moved onto this frame; null if that is not known. */
@@ -101,7 +103,7 @@ export function createTracker(rules, onEnd) {
       history = [frame, ...history.filter(({sec}) => frame.sec - sec <= HISTORY_SEC)];
       for (const track of tracks) {
         track.path.push(track.follower.step(frame, rideOf(track, frame)));
-        if (track.path.at(-1).held) track.heldSec = frame.sec;
+        if (isHeld(track)) track.heldSec = frame.sec;
       }
       end(track => isGone(boxOf(track), frame, rules));
     },
