@@ -22,15 +22,15 @@ function cellSpan(cell, side) {
 
 // Averaging every pixel of a cell, with JPEG's own luma weights, cancels what decoders differ in:
 // rounding and chroma upsampling.
-function averageLuma({data, width, height}) {
+function averageLuma({data, width, height, channels}) {
   const grid = new Float64Array(GRID * GRID);
   for (let cell = 0; cell < grid.length; cell++) {
     const [top, bottom] = cellSpan(Math.floor(cell / GRID), height);
     const [left, right] = cellSpan(cell % GRID, width);
     let sum = 0;
     for (let y = top; y < bottom; y++) {
-      const end = (y * width + right) * 4;
-      for (let i = (y * width + left) * 4; i < end; i += 4) {
+      const end = (y * width + right) * channels;
+      for (let i = (y * width + left) * channels; i < end; i += channels) {
         sum += 299 * data[i] + 587 * data[i + 1] + 114 * data[i + 2];
       }
     }
@@ -47,13 +47,12 @@ function coefficient(grid, down, across) {
   return sum;
 }
 
-/** The 64-bit DCT hash of RGBA pixels (an ImageData will do), as 16 hex digits. */
-export function hashPhoto(picture) {
-  const {data, width, height} = picture;
-  if (!(width > 0 && height > 0) || data.length !== width * height * 4) {
-    throw new RangeError('hashPhoto needs width × height RGBA pixels');
+/** The 64-bit DCT hash, as 16 hex digits, of RGBA pixels (an ImageData) or with `channels: 3` RGB. */
+export function hashPhoto({data, width, height, channels = 4}) {
+  if (!(width > 0 && height > 0) || data.length !== width * height * channels) {
+    throw new RangeError('hashPhoto needs width × height × channels bytes');
   }
-  const grid = averageLuma(picture);
+  const grid = averageLuma({data, width, height, channels});
   const lowest = BASIS.flatMap(down => BASIS.map(across => coefficient(grid, down, across)));
   const sorted = [...lowest].sort((a, b) => a - b);
   const threshold = (sorted[31] + sorted[32]) / 2 + DEAD_BAND;

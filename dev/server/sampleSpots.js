@@ -33,7 +33,7 @@ export const PUBLISHED_SPOTS = [
   spot(-34.9034, -56.1838, 'Mercedes y Vázquez', unsigned, 'Kerbside on the north side, between the pharmacy and the corner. Room for five small cars.'),
   spot(-34.9025, -56.1778, 'Colonia y Eduardo Acevedo', twoHours, 'Open lot behind the bookshop. Take a ticket at the gate and show it on the way out.'),
   spot(-34.9109, -56.1902, 'Durazno y Zelmar Michelini', always, 'Quiet street under plane trees, with unmarked parking on both sides. Well lit at night.'),
-  spot(-34.9136, -56.1826, 'Rambla República Argentina y Minas', always, 'Long lay-by facing the sea, with about thirty angled bays. Windy, and busy at sunset.'),
+  spot(-34.9153, -56.1819, 'Rambla República Argentina y Minas', always, 'Long lay-by facing the sea, with about thirty angled bays. Windy, and busy at sunset.'),
   spot(-34.9088, -56.1985, 'Canelones y Ciudadela', nights, 'Marked bays two blocks from the theatre. Come an hour early on show nights.'),
   spot(-34.9006, -56.1904, 'Cerro Largo y Cuareim', nights, 'Wide one-way street with parking on the left. The right side is a bus lane.'),
   spot(-34.9121, -56.1697, 'Parque Rodó, Gonzalo Ramírez', {...always, maxStayMinutes: 240}, 'Gravel lot at the north gate of the park. Half of it is taken by the fair on Sundays.'),

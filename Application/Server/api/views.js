@@ -13,7 +13,8 @@ export const photoView = ({keys}, {id, pHash, capturedInApp, capturedAt, width, 
 });
 
 export async function ownSpotViews(context, spots) {
-  const photosBySpot = await getPhotosBySpot(context.pool, spots);
+  const ids = spots.map(spot => spot.id);
+  const photosBySpot = await getPhotosBySpot(context.pool, ids);
   return spots.map(spot => {
     const photos = photosBySpot.get(spot.id).map(photo => photoView(context, photo));
     return {...spot, photos, photoIds: photos.map(photo => photo.id)};

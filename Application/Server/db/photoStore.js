@@ -12,24 +12,25 @@ export async function getPhoto(db, id) {
   return toPhoto(await firstRow(db, sql, [id]));
 }
 
-async function groupBySpot(db, columns, spots, toValue) {
-  const groups = new Map(spots.map(({id}) => [id, []]));
+async function groupBySpot(db, columns, spotIds, toValue) {
+  const groups = new Map(spotIds.map(id => [id, []]));
   if (groups.size === 0) return groups;
   const sql = `SELECT ${columns} FROM photos FORCE INDEX (by_spot)
     WHERE spot_id IN (?) ORDER BY spot_id, position`;
-  for (const row of await rows(db, sql, [[...groups.keys()]])) {
+  for (const row of await rows(db, sql, [spotIds])) {
     groups.get(row.spotId).push(toValue(row));
   }
   return groups;
 }
 
 /** Maps each spot's id to its photos, in the order in which they were added. */
-export const getPhotosBySpot = (db, spots) => groupBySpot(db, COLUMNS, spots, toPhoto);
+export const getPhotosBySpot = (db, spotIds) => groupBySpot(db, COLUMNS, spotIds, toPhoto);
 
-export const getPhotoIdsBySpot = (db, spots) =>
-  groupBySpot(db, 'id, spot_id AS spotId', spots, ({id}) => id);
+export const getPhotoIdsBySpot = (db, spotIds) =>
+  groupBySpot(db, 'id, spot_id AS spotId', spotIds, ({id}) => id);
 
-export const getPhotosOfSpot = async (db, spot) => (await getPhotosBySpot(db, [spot])).get(spot.id);
+export const getPhotosOfSpot = async (db, spot) =>
+  (await getPhotosBySpot(db, [spot.id])).get(spot.id);
 
 export const insertPhoto = (db, photo) =>
   write(db, 'INSERT INTO photos SET ?', [
@@ -54,5 +55,9 @@ export async function getBlobKeysOfAuthor(db, authorId) {
   return (await rows(db, sql, [authorId])).map(({blobKey}) => blobKey);
 }
 
-export const isBlobInUse = async (db, blobKey) =>
-  (await firstRow(db, 'SELECT id FROM photos WHERE blob_key = ? LIMIT 1', [blobKey])) !== null;
+/** Those of the given blob keys that some photo still uses. */
+export async function getBlobKeysInUse(db, blobKeys) {
+  if (blobKeys.length === 0) return new Set();
+  const sql = 'SELECT blob_key AS blobKey FROM photos WHERE blob_key IN (?)';
+  return new Set((await rows(db, sql, [blobKeys])).map(({blobKey}) => blobKey));
+}

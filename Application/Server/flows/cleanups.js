@@ -2,29 +2,30 @@
 // straight after the commit, or in a later sweep if the process dies or Apple is down.
 import {deleteCleanups, getCleanupsBefore} from '../db/cleanupStore.js';
 import {deleteExpiredNonces} from '../db/nonceStore.js';
-import {isBlobInUse} from '../db/photoStore.js';
+import {getBlobKeysInUse} from '../db/photoStore.js';
 import {removePhotoFiles} from '../photos/folder.js';
 import {providerOf} from './providers.js';
 
 // Far longer than any upload takes between writing its files and committing its row.
 const SWEEP_AFTER_MS = 30 * 60 * 1000;
 
-const KINDS = {
-  async photoFile({pool, photoDir}, blobKey) {
-    if (!(await isBlobInUse(pool, blobKey))) await removePhotoFiles(photoDir, blobKey);
-  },
-  appleToken: async (context, token) => providerOf(context, 'apple').revoke(token),
-};
+async function carryOut(context, cleanups) {
+  const blobKeys = cleanups.filter(({kind}) => kind === 'photoFile').map(({value}) => value);
+  const inUse = await getBlobKeysInUse(context.pool, blobKeys);
+  const tasks = {
+    photoFile: async blobKey => inUse.has(blobKey) || removePhotoFiles(context.photoDir, blobKey),
+    appleToken: async token => providerOf(context, 'apple').revoke(token),
+  };
+  const results = await Promise.allSettled(cleanups.map(({kind, value}) => tasks[kind](value)));
+  const doneIds = cleanups.filter((_, i) => results[i].status === 'fulfilled').map(({id}) => id);
+  await deleteCleanups(context.pool, doneIds);
+  const failed = results.find(({status}) => status === 'rejected');
+  if (failed) throw failed.reason.cause ?? failed.reason;
+}
 
 /** Never fails: what cannot be done now stays for the sweep. */
-export async function runCleanups(context, cleanups) {
-  const postpone = err => context.logger.warn({err}, 'A cleanup is postponed');
-  const done = [];
-  for (const {id, kind, value} of cleanups) {
-    await KINDS[kind](context, value).then(() => done.push(id), postpone);
-  }
-  await deleteCleanups(context.pool, done).catch(postpone);
-}
+export const runCleanups = (context, cleanups) =>
+  carryOut(context, cleanups).catch(err => context.logger.warn({err}, 'A cleanup is postponed'));
 
 export async function sweep(context, now = new Date()) {
   await deleteExpiredNonces(context.pool, now);

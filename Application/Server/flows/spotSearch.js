@@ -16,8 +16,10 @@ async function idsFromCentre(db, status, box, halvingsLeft = MAX_HALVINGS) {
 
 /** Spots as the public sees them: approved ones alone, with nothing about their authors. */
 export async function readPublishedSpots(db, ids) {
-  const spots = await getPublishedSpots(db, ids);
-  const photoIds = await getPhotoIdsBySpot(db, spots);
+  const [spots, photoIds] = await Promise.all([
+    getPublishedSpots(db, ids),
+    getPhotoIdsBySpot(db, ids),
+  ]);
   return spots.map(spot => ({...spot, photoIds: photoIds.get(spot.id)}));
 }
 

@@ -22,7 +22,6 @@ async function decode(bytes) {
     .resize(within(PHOTO_MAX_SIDE))
     .flatten({background: 'white'})
     .toColourspace('srgb')
-    .ensureAlpha()
     .raw()
     .toBuffer({resolveWithObject: true})
     .catch(unreadable);
@@ -32,12 +31,12 @@ async function decode(bytes) {
 export async function preparePhoto(bytes) {
   const {data, info} = await decode(bytes);
   const {width, height, channels} = info;
-  const pixels = () => sharp(data, {raw: {width, height, channels}}).flatten();
+  const pixels = () => sharp(data, {raw: {width, height, channels}});
   const encoding = Promise.all([
     pixels().jpeg({quality: 85}).toBuffer(),
     pixels().resize(within(THUMB_SIDE)).jpeg({quality: 75}).toBuffer(),
   ]);
-  const pHash = hashPhoto({data, width, height});
+  const pHash = hashPhoto({data, width, height, channels});
   const [full, thumb] = await encoding;
   return {files: {full, thumb}, pHash, width, height};
 }

@@ -22,7 +22,7 @@ test('the server’s tests pass on MySQL', async t => {
   });
   const [[code], output] = await Promise.all([once(suite, 'exit'), text(suite.stdout)]);
   assert.equal(code, 0, output);
-  t.diagnostic(/pass [1-9]\d*/.exec(output)[0]);
+  t.diagnostic(`${/pass ([1-9]\d*)/.exec(output)[1]} tests passed`);
 });
 
 test('killing and restarting MySQL under load loses nothing and doubles no reward', async t => {

@@ -47,6 +47,11 @@
     gap: 16px;
     padding: 0;
     border: 0;
+    word-break: keep-all;
+  }
+
+  .table td + td {
+    text-align: right;
   }
 
   .table td + td::before {

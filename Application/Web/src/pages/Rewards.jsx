@@ -24,9 +24,7 @@ const COLUMNS = {
     </strong>
   ),
   spot: reward => <SpotLink id={reward.spotId} address={reward.spotAddress} />,
-  period: reward => (
-    <span className="unbroken">{`${formatDate(reward.startsAt)} – ${formatDate(reward.endsAt)}`}</span>
-  ),
+  period: reward => `${formatDate(reward.startsAt)} – ${formatDate(reward.endsAt)}`,
   status: reward => <Badge name={stateOf(reward)} />,
   granted: reward => <Age date={reward.createdAt} />,
 };

@@ -177,7 +177,7 @@ th {
     grid-template-columns: minmax(0, 1fr);
   }
 }
-@media (pointer: coarse) {
+@media (pointer: coarse), (width < 700px) {
   kbd {
     display: none;
   }

@@ -75,6 +75,11 @@ button {
   border: var(--line);
   border-radius: var(--radius-control);
   background: var(--ground);
+}
+
+textarea.input {
+  min-height: 68px;
+  field-sizing: content;
   resize: vertical;
 }
 
