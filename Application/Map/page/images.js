@@ -1,7 +1,8 @@
 import {palette, PIN_TONES} from './palette.js';
+import {FONT} from './style.js';
 
 const PIXEL_RATIO = Math.ceil(window.devicePixelRatio);
-const font = (weight, size) => `${weight} ${size}px system-ui, sans-serif`;
+const font = (weight, size) => `${weight} ${size}px ${FONT.join()}`;
 
 function paint(width, height, draw) {
   const canvas = new OffscreenCanvas(width * PIXEL_RATIO, height * PIXEL_RATIO);

@@ -51,6 +51,7 @@ export async function openMap({language, centre, zoom = 15, texts, still, contro
   for (const event of ['dataloading', 'movestart', 'idle']) {
     map.on(event, () => (container.ariaBusy = String(event !== 'idle')));
   }
+  map.on('movestart', () => send({type: 'moving'}));
   await map.once('style.load');
 
   return {

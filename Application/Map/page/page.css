@@ -2,7 +2,8 @@ html {
   background: #0e1a2d;
   color: #9fb1c7;
   font:
-    13px/1.35 system-ui,
+    13px/1.35 Roboto,
+    system-ui,
     sans-serif;
   -webkit-text-size-adjust: none;
   -webkit-user-select: none;

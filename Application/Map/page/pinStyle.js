@@ -49,11 +49,6 @@ const positionCircle = (id, paint) => ({
 
 export const PIN_LAYERS = [
   positionCircle('position-halo', {'circle-radius': 20, 'circle-opacity': 0.22}),
-  positionCircle('position', {
-    'circle-radius': 6.5,
-    'circle-stroke-width': 2.5,
-    'circle-stroke-color': palette.text,
-  }),
   labels('pins', 28),
   {
     id: 'clusters',
@@ -82,6 +77,11 @@ export const PIN_LAYERS = [
     paint: {'text-color': palette.text, 'text-halo-color': palette.text, 'text-halo-width': 0.3},
   },
   discs('pins', 'pin'),
+  positionCircle('position', {
+    'circle-radius': 6.5,
+    'circle-stroke-width': 2.5,
+    'circle-stroke-color': palette.text,
+  }),
   labels('chosen', 35),
   discs('chosen', 'chosen'),
 ];

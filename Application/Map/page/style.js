@@ -1,7 +1,7 @@
 import {DARK, layers} from '@protomaps/basemaps';
 import {palette} from './palette.js';
 
-export const FONT = ['system-ui'];
+export const FONT = ['Roboto', 'system-ui'];
 
 // The first pattern that matches a key of the Protomaps flavour gives its colour.
 const COLOURS = [
@@ -32,11 +32,15 @@ const FLAVOUR = {
 // Borders and the names of countries and regions are disputed, and a driver needs none of them.
 const LEFT_OUT = /^(boundaries|places_country|places_region|roads_shields)/;
 
+// Side streets are where people park, so they are named a zoom level sooner. The city's own
+// name would crowd them out.
+const CHANGES = {roads_labels_minor: {minzoom: 14}, places_locality: {maxzoom: 14}};
+
 /** The page has no sprite sheet or glyph files: labels use the system's font and go without icons. */
 function withoutAssets(layer) {
   if (!layer.layout?.['text-field']) return layer;
   const {'icon-image': _icon, ...layout} = layer.layout;
-  return {...layer, layout: {...layout, 'text-font': FONT}};
+  return {...layer, ...CHANGES[layer.id], layout: {...layout, 'text-font': FONT}};
 }
 
 export function mapStyle(sources, language) {

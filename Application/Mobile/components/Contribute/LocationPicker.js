@@ -47,7 +47,7 @@ export default function LocationPicker({place, onPick, onClose}) {
           </AppText>
           <Button
             title={t('contribute.location.use')}
-            disabled={!precise}
+            disabled={!precise || view.moving}
             onPress={() => onPick({lat: rounded(view.centre.lat), lng: rounded(view.centre.lng)})}
           />
         </>
@@ -57,6 +57,7 @@ export default function LocationPicker({place, onPick, onClose}) {
         move={move}
         pins={pins}
         position={position}
+        onMoving={() => setView(last => last && {...last, moving: true})}
         onMoved={setView}
       />
       <View style={[StyleSheet.absoluteFill, styles.sight]}>

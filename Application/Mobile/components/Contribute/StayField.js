@@ -6,7 +6,7 @@ import Pills from '../Common/Pills';
 import TextField from '../Common/TextField';
 import Field from './Field';
 
-const USUAL = [null, 30, 60, 120, 180];
+const USUAL = [null, 30, 60, 120];
 
 export default function StayField() {
   const {t} = useTranslation();

@@ -19,9 +19,6 @@ export default function MapPane({parking}) {
   function select(id) {
     Keyboard.dismiss();
     parking.select(id);
-    const spot = parking.spots.find(each => each.id === id);
-    // Brought to the middle, where its card does not cover it.
-    if (spot) camera.setMove({type: 'view', centre: {lat: spot.lat, lng: spot.lng}, lift: 70});
   }
 
   return (

@@ -4,9 +4,9 @@ import {FlatList, StyleSheet} from 'react-native';
 import {colors, space} from '../../constants/theme';
 import {describeApiError} from '../../tools/api';
 import {byDistance} from '../../tools/parking/findSpots';
-import AppText from '../Common/AppText';
 import StateView from '../Common/StateView';
 import useAction from '../Common/useAction';
+import ListOrder from './ListOrder';
 import SpotRow from './SpotRow';
 
 function NoSpots({parking: {all, sync, query, search, setOnlyFree}, onAdd}) {
@@ -45,8 +45,7 @@ function NoSpots({parking: {all, sync, query, search, setOnlyFree}, onAdd}) {
 }
 
 export default function SpotList({parking, onAdd}) {
-  const {t} = useTranslation();
-  const {spots, origin, fromMe, now, sync} = parking;
+  const {spots, origin, now, sync} = parking;
   const pull = useAction();
   const rows = useMemo(
     () => (origin ? byDistance(spots, origin) : spots.map(spot => ({spot}))),
@@ -64,13 +63,7 @@ export default function SpotList({parking, onAdd}) {
       keyboardShouldPersistTaps="handled"
       refreshing={Boolean(pull.busy)}
       onRefresh={() => pull.run('refresh', sync.refresh)}
-      ListHeaderComponent={
-        rows.length > 0 && (
-          <AppText variant="caption" aria-live="polite">
-            {t(fromMe ? 'parking.nearestToMe' : 'parking.nearestToCentre', {count: rows.length})}
-          </AppText>
-        )
-      }
+      ListHeaderComponent={sync.cached && <ListOrder parking={parking} />}
       ListEmptyComponent={<NoSpots parking={parking} onAdd={onAdd} />}
       style={[StyleSheet.absoluteFill, styles.list]}
       contentContainerStyle={styles.rows}

@@ -63,7 +63,7 @@ function MapPage({
  * The street map. `initial` is {centre, zoom}. Each new `move` (a view, fit or zoom message) is made
  * once. A `still` map takes no gestures. A page that the system kills is opened again where it was.
  */
-export default function SpotMap({initial, move, onMoved, onTap, style, ...content}) {
+export default function SpotMap({initial, move, onMoving, onMoved, onTap, style, ...content}) {
   const {t, i18n} = useTranslation();
   const [{attempt, status}, setPage] = useState({attempt: 0, status: 'loading'});
   const [lastMove, setLastMove] = useState();
@@ -74,6 +74,7 @@ export default function SpotMap({initial, move, onMoved, onTap, style, ...conten
   const handlers = {
     asked: setLastMove,
     tap: ({id}) => onTap?.(id),
+    moving: () => onMoving?.(),
     moved(view) {
       camera.current = {centre: view.centre, zoom: view.zoom};
       setStatus('shown');

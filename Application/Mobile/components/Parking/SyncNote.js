@@ -8,17 +8,12 @@ import Badge from '../Common/Badge';
 import Spinner from '../Common/Spinner';
 import Touchable from '../Common/Touchable';
 import CachedLabel from './CachedLabel';
+import ListOrder from './ListOrder';
 
 /** How far the spots on show can be trusted: cached, still loading, cut short, or all there are. */
-export default function SyncNote({
-  parking: {
-    all,
-    spots,
-    sync,
-    listed,
-    camera: {view},
-  },
-}) {
+export default function SyncNote({parking}) {
+  const {all, spots, sync, listed} = parking;
+  const {view} = parking.camera;
   const {t} = useTranslation();
   if (sync.cached && all) {
     const nearest = view ? minBy(all, spot => distanceMetres(view.centre, spot)) : all[0];
@@ -32,7 +27,7 @@ export default function SyncNote({
       </Touchable>
     );
   }
-  if (listed) return null;
+  if (listed) return <ListOrder parking={parking} />;
   const count = view ? spots.filter(spot => boxContains(view.box, spot)).length : 0;
   if (!view || (sync.loading && count === 0)) return <Spinner />;
   return (

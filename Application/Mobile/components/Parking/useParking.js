@@ -11,8 +11,10 @@ import useCachedSpots from './useCachedSpots';
 import useMinute from './useMinute';
 import usePosition from './usePosition';
 
-export const STREET_ZOOM = 15;
-const SPOT_ZOOM = 17;
+const STREET_ZOOM = 14.4;
+const SPOT_ZOOM = 16;
+// A chosen pin is brought this far above the middle, where its card does not cover it.
+const CARD_LIFT = 70;
 
 /** Where the map looks. It goes to the first GPS fix, unless the user has moved it by then. */
 function useCamera(position) {
@@ -20,8 +22,9 @@ function useCamera(position) {
   const [shown, setShown] = useState(null);
   const [move, setMove] = useState();
   const [steered, setSteered] = useState(false);
-  if (position && !steered && !move)
-    {setMove({type: 'view', centre: position, zoom: STREET_ZOOM, jump: true});}
+  if (position && !steered && !move) {
+    setMove({type: 'view', centre: position, zoom: STREET_ZOOM, jump: true});
+  }
 
   // Until the map has drawn, and if it cannot, the list works from the phone's position.
   const centre = shown ? null : (position ?? initial.centre);
@@ -67,31 +70,35 @@ export default function useParking(wanted) {
   useEffect(() => {
     if (!wanted) return;
     setListed(false);
+    setQuery('');
+    setOnlyFree(false);
     select(wanted.id);
-    setMove({type: 'view', centre: wanted, zoom: SPOT_ZOOM, jump: true});
+    setMove({type: 'view', centre: wanted, zoom: SPOT_ZOOM, lift: CARD_LIFT, jump: true});
   }, [wanted, setMove]);
 
   // A driver who looks at another part of town wants the spots nearest to that.
   const fromMe = position !== null && (!camera.steered || boxContains(view.box, position));
 
   return {
-    ...{
-      all,
-      spots,
-      pins,
-      now,
-      position,
-      camera,
-      sync,
-      listed,
-      query,
-      onlyFree,
-      setOnlyFree,
-      select,
-      fromMe,
-    },
+    all,
+    spots,
+    pins,
+    now,
+    position,
+    camera,
+    sync,
+    listed,
+    query,
+    onlyFree,
+    setOnlyFree,
+    fromMe,
     origin: fromMe ? position : view?.centre,
     selected: useMemo(() => spots.find(spot => spot.id === selectedId), [spots, selectedId]),
+    select(id) {
+      const centre = pins?.find(pin => pin.id === id);
+      select(id);
+      if (centre) setMove({type: 'view', centre, lift: CARD_LIFT});
+    },
     search(text) {
       setQuery(text);
       if (text) setListed(true);

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {t} from 'i18next';
 import {describeProblem} from '../../tools/contribute/describeProblem';
+import {drafts} from '../../tools/contribute/drafts';
 import {flushOutbox, queueDraft} from '../../tools/contribute/outbox';
 import {discard, reopen, withdraw} from '../../tools/contribute/submissions';
 import {confirm} from '../../tools/dialogStore';
@@ -44,7 +45,10 @@ export default function useSubmissionActions(submission, onStale) {
     edit,
     fix: edit,
     view: async () => navigation.push('Spot', {spotId: submission.id}),
-    sendNow: () => flushOutbox(services),
+    async sendNow() {
+      await flushOutbox(services);
+      if (drafts.get(submission.id)?.queued) notify(t('contribute.stillQueued'), 'warning');
+    },
     sendOrdinary: async () =>
       (await confirmTo('sendOrdinary')) &&
       queueDraft(services, submission.id, {confirmOrdinary: true}),
