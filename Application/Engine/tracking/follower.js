@@ -41,7 +41,7 @@ function advance(region, {x, y, zoom}, seconds) {
 
 /**
  * `context` is how much of the picture around the box moves with it, as growth in x and y.
- * `step(frame, ride)` gives `{sec, box, held}`; `held` is false where the box is only a guess.
+ * `step(frame, ride)` gives `{sec, box, held, isSure}`; `held` is false where the box is a guess.
  * `ride` is how whatever carries the object has just moved, as its two boxes [before, now].
  */
 export function createFollower(startFrame, startBox, {context = [1, 1], velocity = STILL} = {}) {
@@ -89,7 +89,12 @@ export function createFollower(startFrame, startBox, {context = [1, 1], velocity
       region = guess;
     }
     previous = frame;
-    return {sec: frame.sec, box: carry(startBox, startRegion, region), held};
+    return {
+      sec: frame.sec,
+      box: carry(startBox, startRegion, region),
+      held,
+      isSure: found.likeness >= LIKENESS.GOOD,
+    };
   }
 
   return {step, velocity: () => velocity};

@@ -2,14 +2,13 @@
 import {judgePlate} from '../detection/judgePlate.js';
 import {readPlate} from '../detection/readPlate.js';
 import {grow, pad, shareInside, wholePicture} from '../geometry.js';
-import {winner} from './vote.js';
 
 const MAX_VIEWS = 5;
 const FIRST_READS = 2;
 const LEGIBLE_WIDTH = 26;
 // A wider plate reads no better.
 const AMPLE_WIDTH = 200;
-const MAX_VIEW_WIDTH = 400;
+const MAX_VIEW_WIDTH = 280;
 const SURE_SCORE = 0.8;
 
 function worthOf({box, score}, picture) {
@@ -18,7 +17,7 @@ function worthOf({box, score}, picture) {
 }
 
 function cutOut(picture, {box, line}) {
-  const around = pad(box, 2 * box.h, 1.2 * box.h);
+  const around = pad(box, Math.max(3 * box.h, 0.7 * box.w), Math.max(1.5 * box.h, 0.3 * box.w));
   const zoom = Math.min(1, MAX_VIEW_WIDTH / box.w);
   const [left, top] = [Math.floor(around.x), Math.floor(around.y)];
   const source = new OffscreenCanvas(Math.ceil(around.w * zoom), Math.ceil(around.h * zoom));
@@ -43,25 +42,30 @@ export function withView(views, picture, detection, sec) {
     .slice(0, MAX_VIEWS);
 }
 
-/** Resolves to `judgePlate`'s verdict on the whole track, and the readings that were of a plate. */
+const hasDigit = ({raw}) => /\d/.test(raw);
+
+/**
+ * Resolves to the `readings` that were of a plate. The track `isLikely` a plate if one of its views
+ * could be; it `isDoubtful` if nothing shows that it is some other text.
+ */
 export async function readViews(views, {onVehicle}) {
   const read = async ({sec, source, detection}, thorough) => {
     const reading = await readPlate(source, detection, {thorough});
     const {text, textScore, colour, raw} = reading;
     return {sec, text, textScore, colour, raw, verdict: judgePlate(reading, {onVehicle})};
   };
-  const firstCount = onVehicle ? FIRST_READS : 1;
-  const all = await Promise.all(views.slice(0, firstCount).map(view => read(view, false)));
+  const readAll = (some, thorough) => Promise.all(some.map(view => read(view, thorough)));
+  let all = await readAll(views.slice(0, FIRST_READS), false);
   const isSettled =
     all.length > 1 &&
     all.every(({text, textScore}) => text === all[0].text && textScore > SURE_SCORE);
-  const hasDigits = all.some(({raw}) => /\d.*\d/.test(raw));
-  if (!isSettled && hasDigits) {
-    const rest = views.length > firstCount ? views.slice(firstCount) : views;
-    all.push(...(await Promise.all(rest.map(view => read(view, true)))));
+  if (!isSettled && all.some(hasDigit)) {
+    const [best, rest] = [views.slice(0, FIRST_READS), views.slice(FIRST_READS)];
+    all = (await Promise.all([readAll(best, true), readAll(rest, false)])).flat();
   }
-  const readings = all.filter(({verdict}) => verdict === 'plate');
-  if (readings.length) return {verdict: 'plate', readings, hasDigits, all};
-  const verdict = winner(all.map(reading => [reading.verdict, 1]));
-  return {verdict: verdict ?? (onVehicle ? 'unreadable' : 'other'), readings, hasDigits, all};
+  const judged = verdict => all.filter(reading => reading.verdict === verdict);
+  const readings = judged('plate');
+  const isNumbered = judged('unreadable').some(hasDigit);
+  const isDoubtful = all.length ? judged('unreadable').length >= judged('other').length : onVehicle;
+  return {readings, isLikely: readings.length > 0 || isNumbered, isDoubtful, all};
 }

@@ -38,11 +38,11 @@ async function judgeTrack(track, size) {
   const {views, carriers = new Map(), sightings, misses, motion} = track;
   const isStamp = isOverlay(motion, size);
   const onVehicle = !isStamp && carriers.size > 0;
-  const {verdict, readings, hasDigits, all} = await readViews(views, {onVehicle});
+  const {readings, isLikely, isDoubtful, all} = await readViews(views, {onVehicle});
   // A lamp or grille passes for text on one frame, and then never again.
-  const isFluke = verdict === 'unreadable' && !hasDigits && sightings === 1 && misses > 1;
+  const isFluke = sightings === 1 && misses > 1;
   const debug = {all, sightings, looks: track.looks, isStamp};
-  if (verdict === 'other' || isFluke) return null;
+  if (!isLikely && (!isDoubtful || isFluke)) return null;
   const samples = samplesOf(widenWhereUnsure(track));
   // Some dashcams stamp the owner's plate number on the picture: it is masked, but not listed.
   return isStamp

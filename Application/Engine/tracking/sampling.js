@@ -8,8 +8,8 @@ const STOP_GAP_SEC = 0.078;
 // What is in view for less than a gap can go unseen; halving the gaps nearly doubles a scan's time.
 const SURVEY_GAP_SEC = {swinging: 0.19, moving: 0.39, still: 1.45};
 const SWING_LIKENESS = 0.6;
-const CUT_LIKENESS = 0.6;
-const CALM_LIKENESS = 0.9;
+const CUT_LIKENESS = 0.75;
+const CUT_GREY_LEVELS = 8;
 const STILL_GREY_LEVELS = 10;
 
 const SIDE = 48;
@@ -19,11 +19,14 @@ const thumbnail = frame => samplePatch(frame, wholePicture(frame), SIDE);
 
 /** Whether no movement of the camera could lead from one frame to the next. */
 export function isCut(before, after) {
+  const [was, is] = [before, after].map(({levels}) => levels.at(-1).data);
+  const change = was.reduce((sum, grey, cell) => sum + Math.abs(grey - is[cell]), 0) / was.length;
+  if (change < CUT_GREY_LEVELS) return false;
   const whole = wholePicture(before);
   const template = takeTemplate(before, whole);
-  const bestWithin = reach => findTemplate(template, after, whole, reach).likeness;
-  const inPlace = bestWithin(0);
-  return inPlace < CALM_LIKENESS && Math.max(inPlace, bestWithin(0.3)) < CUT_LIKENESS;
+  return [0, 0.3].every(
+    reach => findTemplate(template, after, whole, reach).likeness < CUT_LIKENESS,
+  );
 }
 
 function paceBetween(before, after) {

@@ -50,11 +50,11 @@ export async function scanTracks(video, {find, fromSec = 0, toSec}, job) {
         faces?.inspect(stop.picture, found?.heads),
       ]),
     );
-    if (stop.endsShot) trackers.forEach(tracker => tracker.endShot());
     job.signal.throwIfAborted();
     job.progress((FRAMES_SHARE * (frame.sec - fromSec)) / lengthSec);
   }
 
+  trackers.forEach(tracker => tracker.endAll());
   const plateFragments = (await plates?.finish()) ?? [];
   return [
     ...settlePlates(plateFragments, vehicles?.finish() ?? [], video),

@@ -1,4 +1,4 @@
-// Decodes a video into stops: {frames, picture(), survey, endsShot}. `frames` are the grey frames
+// Decodes a video into stops: {frames, picture(), survey}. `frames` are the grey frames
 // since the stop before. The last is the stop's own, and `picture()` gives that one at full size.
 import {clamp} from '../geometry.js';
 import {createContext, freeCanvas} from '../media/canvas.js';
@@ -57,14 +57,14 @@ async function* decodeStops(snapshots, pictures, survey) {
   const roleOf = createSampler();
   let frames = [];
   for await (const {grey, keep, startsShot, endsShot} of inShots(snapshots)) {
-    frames.push(grey);
+    frames.push({...grey, startsShot});
     const role = roleOf(grey, {isEndOfShot: startsShot || endsShot});
     if (role === 'follow') continue;
     const {picture, release} = pictures.add(await keep());
     const found = role === 'survey' ? survey(picture(), {sec: grey.sec, startsShot}) : null;
     // A failure is thrown where the survey is awaited, which may be several stops from now.
     found?.catch(() => {});
-    yield {frames, picture, survey: found, endsShot, release};
+    yield {frames, picture, survey: found, release};
     frames = [];
   }
 }

@@ -9,6 +9,7 @@ const HISTORY_SEC = 3;
 const RIDE_SEC = 1.5;
 const MIN_FIT = 0.25;
 const CLEAN_FIT = 0.5;
+const PART_RESHAPING = 0.35;
 
 /**
  * @typedef {object} Rules
@@ -64,8 +65,10 @@ export function createTracker(rules, onEnd) {
   }
 
   function settle(followed, detected) {
-    const target = rules.coverBoth ? blend(union(followed, detected), detected, 0.5) : detected;
-    return rules.coverBoth ? target : blend(followed, target, 0.6);
+    if (!rules.coverBoth) return blend(followed, detected, 0.6);
+    // A detection of another shape is likely a part of the object, so the box gives way slowly.
+    const reshaping = Math.abs(Math.log((detected.w / detected.h) * (followed.h / followed.w)));
+    return blend(union(followed, detected), detected, reshaping > PART_RESHAPING ? 0.08 : 0.6);
   }
 
   function extend(track, detected, back) {
@@ -99,13 +102,17 @@ export function createTracker(rules, onEnd) {
   return {
     tracks: () => tracks,
 
+    /** After a cut only what is plainly still there goes on, in case it was a flash or a wiper. */
     advance(frame) {
-      history = [frame, ...history.filter(({sec}) => frame.sec - sec <= HISTORY_SEC)];
-      for (const track of tracks) {
-        track.path.push(track.follower.step(frame, rideOf(track, frame)));
-        if (isHeld(track)) track.heldSec = frame.sec;
-      }
-      end(track => isGone(boxOf(track), frame, rules));
+      const kept = frame.startsShot ? [] : history;
+      history = [frame, ...kept.filter(({sec}) => frame.sec - sec <= HISTORY_SEC)];
+      end(track => {
+        const point = track.follower.step(frame, rideOf(track, frame));
+        if (frame.startsShot && !point.isSure) return true;
+        track.path.push(point);
+        if (point.held) track.heldSec = frame.sec;
+        return isGone(point.box, frame, rules);
+      });
     },
 
     /**
@@ -147,9 +154,6 @@ export function createTracker(rules, onEnd) {
       return detections.map(found => matches.get(found));
     },
 
-    endShot() {
-      end(() => true);
-      history = [];
-    },
+    endAll: () => end(() => true),
   };
 }

@@ -3,6 +3,7 @@ import {isChinesePlate, plateFormat, plateKey} from '../detection/plateGrammar.j
 
 // The reader drops a blurred province far more often than it invents one.
 const CHINESE_FAVOUR = 3;
+const OTHER_LENGTH_WEIGHT = 0.6;
 const SAME_PLATE_SHARE = 0.7;
 
 const sum = values => values.reduce((total, value) => total + value, 0);
@@ -30,12 +31,25 @@ function align(text, target) {
 export const isSimilarText = (a, b) =>
   align(a, b).agreed >= SAME_PLATE_SHARE * Math.min(a.length, b.length);
 
+/** The best reading's score, raised by readings that agree and lowered by those that do not. */
+function confidenceIn(text, readings) {
+  const [best, ...others] = readings
+    .map(reading => reading.textScore * (align(reading.text, text).agreed / text.length) ** 3)
+    .sort((a, b) => b - a);
+  // Frames of one plate tend to be misread alike, so a further reading counts for a quarter.
+  const doubt = others.reduce((left, score) => left * (1 - score / 4), 1 - best);
+  return (1 - doubt) * Math.sqrt((best + sum(others)) / sum(readings.map(one => one.textScore)));
+}
+
 /** One {text, confidence} from readings of one plate, each {text, textScore}, by character. */
 export function voteText(readings) {
-  // A plate half out of view reads as a part of the whole, and so speaks for the whole.
+  // A plate half out of view reads as a part of the whole, and so speaks for the whole, if less.
+  const backing = (text, other) =>
+    other.textScore *
+    align(other.text, text).agreed ** 2 *
+    (other.text.length === text.length ? 1 : OTHER_LENGTH_WEIGHT);
   const support = ({text}) =>
-    (isChinesePlate(text) ? CHINESE_FAVOUR : 1) *
-    sum(readings.map(other => other.textScore * align(other.text, text).agreed ** 2));
+    (isChinesePlate(text) ? CHINESE_FAVOUR : 1) * sum(readings.map(other => backing(text, other)));
   const [lead] = [...readings].sort((a, b) => support(b) - support(a));
   const columns = [...lead.text].map((_, index) =>
     readings
@@ -45,9 +59,5 @@ export function voteText(readings) {
   );
   const voted = columns.map(winner).join('');
   const text = plateFormat(voted) ? voted : lead.text;
-  const weights = readings.map(reading => reading.textScore);
-  const agreement = readings.map(
-    reading => reading.textScore * (align(reading.text, text).agreed / text.length) ** 2,
-  );
-  return {text, confidence: (Math.max(...weights) * sum(agreement)) / sum(weights)};
+  return {text, confidence: confidenceIn(text, readings)};
 }
