@@ -48,6 +48,8 @@ export async function openEngine({workers, files = nodeFiles} = {}) {
   const url = pathToFileURL(await buildEngine()).href;
   const browser = await chromium.launch({
     ...launchOptions,
+    // As the app sets allowFileAccessFromFileURLs on Android's WebView.
+    args: [...launchOptions.args, '--allow-file-access-from-files'],
     handleSIGINT: false,
     handleSIGTERM: false,
   });

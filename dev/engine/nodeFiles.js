@@ -1,6 +1,7 @@
 import {constants} from 'node:fs';
 import {mkdir, open, rename, rm, stat} from 'node:fs/promises';
 import {dirname} from 'node:path';
+import {pathToFileURL} from 'node:url';
 
 async function withFile(path, flags, work) {
   const file = await open(path, flags);
@@ -43,6 +44,7 @@ export const nodeFiles = {
     }
   },
 
+  directUrl: path => pathToFileURL(path).href,
   move: rename,
   remove: path => rm(path, {force: true}),
 };

@@ -1,4 +1,6 @@
 import {readdir, readFile, writeFile} from 'node:fs/promises';
+import {openEngine} from '../../dev/engine/driver.js';
+import {nodeFiles} from '../../dev/engine/nodeFiles.js';
 import {expect, test} from '../support/engineFixture.js';
 import {
   colourAt,
@@ -32,8 +34,9 @@ test('a mask covers every frame that shows during its range', async ({engine, co
   });
 
   const shown = [];
-  for (const sec of [0.95, 1.05, 1.55, 1.65])
-    {shown.push(showsSecret(await playedFrame(codecs, file('out.mp4'), sec)));}
+  for (const sec of [0.95, 1.05, 1.55, 1.65]) {
+    shown.push(showsSecret(await playedFrame(codecs, file('out.mp4'), sec)));
+  }
   expect(shown).toEqual([true, false, false, true]);
 });
 
@@ -219,6 +222,17 @@ test.describe('a faulty WebView yields no file', () => {
       expect(await readdir(file())).toEqual(['in.mp4']);
       await engine.restart();
     });
+  }
+});
+
+test('a file that has a direct address is read without the bridge', async ({codecs, file}) => {
+  const uri = await writePatternVideo(codecs, file('100% 行车 #1.mp4'));
+  const direct = await openEngine({files: {...nodeFiles, readRange: null}});
+  try {
+    await direct.media.still(uri, {sec: 0.5, outputUri: file('still.jpg')});
+    expect(frameNumber(await readPicture(file('still.jpg')))).toBe(15);
+  } finally {
+    await direct.close();
   }
 });
 

@@ -18,7 +18,11 @@ export const test = base.extend({
         await nodeFiles.writeRange(path, position, base64);
         if (disk.freeBytes < 0) throw Object.assign(new Error('No space'), {code: 'diskFull'});
       }
-      const engine = await openEngine({workers: 1, files: {...nodeFiles, writeRange}});
+      // Files cross the bridge, as on iOS. The measuring commands read them directly, as on Android.
+      const engine = await openEngine({
+        workers: 1,
+        files: {...nodeFiles, writeRange, directUrl: null},
+      });
       await provide(Object.assign(engine, {disk}));
       await engine.close();
     },

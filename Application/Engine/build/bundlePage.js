@@ -8,7 +8,11 @@ const ROOT = join(import.meta.dirname, '..');
 export async function bundlePage(entry = join(ROOT, 'page/main.js')) {
   const {code, inputs} = await bundleScript(entry);
   return {
-    content: pageAround(code, {title: 'Kerbsight engine', scripts: "'wasm-unsafe-eval'"}),
+    content: pageAround(code, {
+      title: 'Kerbsight engine',
+      scripts: "'wasm-unsafe-eval'",
+      rules: ['connect-src file:'],
+    }),
     // The jobs folder is an input because a file added to it changes the page.
     inputs: [...inputs, import.meta.filename, join(ROOT, 'jobs')],
   };

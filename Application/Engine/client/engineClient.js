@@ -20,6 +20,8 @@ function asEngineError(error) {
  * that key, and relays through `connect`, `receive` and `pageKilled`.
  */
 export function createEngineClient({files, workers, idleMs = IDLE_MS}) {
+  // A host that lets the page read files itself gives their addresses through `files.directUrl`.
+  const readsFiles = Boolean(files.directUrl?.('any'));
   const jobs = new Map();
   const listeners = new Set();
   let page = null;
@@ -60,7 +62,7 @@ export function createEngineClient({files, workers, idleMs = IDLE_MS}) {
     const hasForeground = jobsWhere(job => !job.background).length > 0;
     for (const job of jobsWhere(each => !each.started && !(each.background && hasForeground))) {
       job.started = true;
-      send({type: 'run', id: job.id, name: job.name, params: job.params, workers});
+      send({type: 'run', id: job.id, name: job.name, params: job.params, workers, readsFiles});
     }
   }
 

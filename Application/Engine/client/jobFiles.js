@@ -22,7 +22,10 @@ export function createJobFiles(files, {id, params}) {
   }
 
   const methods = {
-    size: async ({uri}) => ({size: await files.size(located(uri))}),
+    size: async ({uri}) => ({
+      size: await files.size(located(uri)),
+      url: files.directUrl?.(located(uri)),
+    }),
     read: async ({uri, start, end}) => ({data: await files.readRange(located(uri), start, end)}),
     async write({uri, position, data}) {
       await files.writeRange(await stage(uri), position, data);

@@ -25,6 +25,8 @@ function createMaskFinder(tracks, size) {
 
 export async function exportVideo({uri, tracks, look, outputUri, fromSec, toSec, mute}, job) {
   const video = await openVideo(uri, job);
+  // The encoder's frames take the models' place in memory.
+  job.releaseModels();
   const findMasks = createMaskFinder(tracks, video);
   const painting = {
     needsPaint: (...times) => findMasks(...times).length > 0,

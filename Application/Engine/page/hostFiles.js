@@ -1,6 +1,7 @@
 import {EngineError} from '../errors.js';
 import {fromBase64, toBase64} from './base64.js';
 import {onMessage, send} from './bridge.js';
+import {readFileRange} from './directRead.js';
 
 // One message holds the app's JavaScript thread while it crosses, so ranges stay small.
 const RANGE_BYTES = 2 ** 20;
@@ -15,6 +16,8 @@ onMessage('fileReply', reply => {
 
 /** The app's files, for the job `id`. The app keeps what a job writes only if the job succeeds. */
 export function createHostFiles(id) {
+  const urls = new Map();
+
   async function ask(method, request) {
     const reply = await new Promise(resolve => {
       replies.set(++lastCall, resolve);
@@ -25,9 +28,17 @@ export function createHostFiles(id) {
   }
 
   return {
-    size: async uri => (await ask('size', {uri})).size,
+    async size(uri) {
+      const {size, url} = await ask('size', {uri});
+      urls.set(uri, url);
+      return size;
+    },
 
     async readBytes(uri, start, end) {
+      const direct = urls.get(uri) && (await readFileRange(urls.get(uri), start, end));
+      if (direct) return direct;
+      urls.delete(uri);
+
       const bytes = new Uint8Array(end - start);
       for (let at = start; at < end; at += RANGE_BYTES) {
         const until = Math.min(end, at + RANGE_BYTES);

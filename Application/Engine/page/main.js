@@ -1,6 +1,7 @@
 import {EngineError} from '../errors.js';
 import {selfCheck} from '../media/selfCheck.js';
-import {configurePool} from '../models/pool.js';
+import {configurePool, releasePool} from '../models/pool.js';
+import {configureAssets} from './assets.js';
 import {onMessage, send} from './bridge.js';
 import {createJobContext} from './jobContext.js';
 
@@ -15,15 +16,19 @@ const needsSelfCheck = (name, {find = []}) =>
   (['warm', 'scanPhoto', 'scanVideo'].includes(name) &&
     (find.includes('plates') || find.includes('faces')));
 
-async function runJob({id, name, params = {}, workers}) {
+/** Frees the workers' memory, unless another job may be using them. */
+const releaseModels = () => running.size === 1 && releasePool();
+
+async function runJob({id, name, params = {}, workers, readsFiles}) {
   const controller = new AbortController();
   running.set(id, controller);
   try {
     if (workers !== poolSize) configurePool({workers});
     poolSize = workers;
+    configureAssets({readsFiles});
     const load = jobModules[`../jobs/${name}.js`];
     if (!load) throw new Error(`There is no job named ${name}.`);
-    const job = createJobContext(id, controller.signal);
+    const job = {...createJobContext(id, controller.signal), releaseModels};
     if (needsSelfCheck(name, params)) await selfCheck();
     const result = await (await load())(params, job);
     send({type: 'done', id, result, timings: job.timings()});

@@ -50,7 +50,9 @@ test('a job mounts the page, waits for it, and relays progress, timings and the 
   assert.equal(client.getPageKey(), null);
   const job = client.run('probe', {uri: 'a\nb'}, {onProgress: hear, onTimings: hear});
   page.load();
-  assert.deepEqual(page.got('run'), [{type: 'run', id: 1, name: 'probe', params: {uri: 'a\nb'}}]);
+  assert.deepEqual(page.got('run'), [
+    {type: 'run', id: 1, name: 'probe', params: {uri: 'a\nb'}, readsFiles: false},
+  ]);
   page.say({type: 'progress', id: 1, fraction: 0.5});
   page.say({type: 'done', id: 1, result: 'answer', timings: {decode: 2}});
   assert.equal(await job, 'answer');
