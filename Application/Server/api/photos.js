@@ -37,7 +37,7 @@ const pictureRoute = (call, size, summary) => ({
     const visible =
       photo.spotStatus === 'approved' ||
       photo.authorId === user?.id ||
-      isSignedLink(keys, photo.id, query);
+      isSignedLink(keys, photo, query);
     if (!visible) throw new ApiError('notFound');
     const options = {root: photoDir, headers: PICTURE_HEADERS, acceptRanges: false};
     await promisify(res.sendFile).call(res, photoFile(photo.blobKey, size), options);

@@ -2,15 +2,10 @@
 import {getPhotosBySpot} from '../db/photoStore.js';
 import {signedLinks} from '../photos/links.js';
 
-export const photoView = ({keys}, {id, pHash, capturedInApp, capturedAt, width, height}) => ({
-  id,
-  pHash,
-  capturedInApp,
-  capturedAt,
-  width,
-  height,
-  ...signedLinks(keys, id),
-});
+export function photoView({keys}, photo) {
+  const {id, pHash, capturedInApp, capturedAt, width, height} = photo;
+  return {id, pHash, capturedInApp, capturedAt, width, height, ...signedLinks(keys, photo)};
+}
 
 export async function ownSpotViews(context, spots) {
   const ids = spots.map(spot => spot.id);

@@ -1,6 +1,6 @@
 // `db` is the pool or a transaction's connection, here and in every store.
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 export const rows = async (db, sql, values) => (await db.query(sql, values))[0];
 export const firstRow = async (db, sql, values) => (await rows(db, sql, values))[0] ?? null;

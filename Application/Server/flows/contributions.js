@@ -12,7 +12,7 @@ import {readyTo, transition} from './transitions.js';
 /** Bounds what one account can store before a moderator has looked at any of it. */
 export const MAX_OPEN_SPOTS = 100;
 
-export const checkSpot = async (db, spot) =>
+const checkSpot = async (db, spot) =>
   checkSubmission({...spot, photos: await getPhotosOfSpot(db, spot)});
 
 /** Saves a change to a draft's fields or photos, and what it now stands to earn. */

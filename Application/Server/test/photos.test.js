@@ -5,6 +5,7 @@ import {hashDistance, hashPhoto, MAX_PHOTO_BYTES} from '@kerbsight/rules';
 import sharp from 'sharp';
 import {deriveKeys} from '../auth/secrets.js';
 import {promiseCleanups} from '../db/cleanupStore.js';
+import {getPhoto} from '../db/photoStore.js';
 import {sweep} from '../flows/cleanups.js';
 import {writePhotoFiles} from '../photos/folder.js';
 import {signedLinks} from '../photos/links.js';
@@ -107,17 +108,28 @@ test('an unpublished photo is shown only to its author or through a fresh signed
   const [photo, other] = spot.photos;
   const path = `/photos/${photo.id}`;
   const get = (link, session) => outcome(api.call('GET', link, session));
-  const stale = signedLinks(deriveKeys(DEV_SESSION_SECRET), photo.id, Date.now() - 25 * 3600_000);
+  const stored = await getPhoto(pool, photo.id);
+  const aged = hours =>
+    signedLinks(deriveKeys(DEV_SESSION_SECRET), stored, Date.now() - hours * 3600_000).url;
 
-  assert.deepEqual([await get(photo.url), await get(path, {token})], ['200', '200']);
+  assert.deepEqual([await get(aged(11)), await get(path, {token})], ['200', '200']);
   assert.equal(await get(path, await api.signIn()), '404 notFound');
-  for (const link of [path, `${path}/thumb`, stale.url, other.url.replace(other.id, photo.id)]) {
+  for (const link of [path, `${path}/thumb`, aged(25), other.url.replace(other.id, photo.id)]) {
     assert.equal(await get(link), '404 notFound');
   }
   await api.approve(spot.id);
   assert.equal(await get(path), '200');
   await api.hide(spot.id);
   assert.equal(await get(path), '404 notFound');
+});
+
+test('another picture under the same id gets another link, which no cache holds', async () => {
+  const spot = await emptyDraft();
+  const first = (await upload(street, {}, spot)).body;
+  await api.ask('DELETE', `/spots/${spot.id}/photos/${first.id}`, {token});
+  const second = (await upload(await drawSpotPicture(2), {id: first.id}, spot)).body;
+  assert.notEqual(second.url, first.url);
+  assert.equal(await outcome(api.call('GET', first.url)), '404 notFound');
 });
 
 test('removing a photo removes its files and the reward it earned', async () => {
