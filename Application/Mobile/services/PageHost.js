@@ -22,6 +22,7 @@ export function PageHost({page, label, onLoad, onMessage, onKilled}) {
       source={{uri: `${pagesFolder()}/${page}/index.html`}}
       originWhitelist={['file://*', 'blob:*']}
       allowFileAccess
+      allowFileAccessFromFileURLs={page === 'engine' && Platform.OS === 'android'}
       allowingReadAccessToURL={pagesFolder()}
       scrollEnabled={false}
       overScrollMode="never"

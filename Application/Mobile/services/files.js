@@ -1,6 +1,7 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {readAsStringAsync} from 'expo-file-system/legacy';
+import {Platform} from 'react-native';
 import {codedError} from '../tools/codedError';
 
 // A uri with no scheme is relative to the app's documents, whose address iOS changes on updates.
@@ -107,6 +108,9 @@ export const files = {
     const file = fileAt(uri);
     return file.exists ? file.uri : null;
   },
+
+  /** Where the engine's page may read a file itself. Android's WebView keeps every message in memory. */
+  directUrl: uri => (Platform.OS === 'android' ? fileAt(uri).uri : undefined),
 
   formPart: async (uri, {name, type}) => ({uri: fileAt(uri).uri, name, type}),
 };

@@ -1,6 +1,9 @@
 import {t} from 'i18next';
 import {create} from 'zustand';
 
+// On iOS, a picker or share sheet opened while the dialog is closing would close with it.
+const CLOSING_MS = 120;
+
 /** The questions waiting for an answer; the first is on screen. */
 export const useDialogs = create(() => ({queue: []}));
 
@@ -17,7 +20,7 @@ export function ask({title, text, choices, cancelTitle = t('common.cancel')}) {
       cancelTitle,
       answer(value) {
         useDialogs.setState(({queue}) => ({queue: queue.filter(other => other !== question)}));
-        resolve(value);
+        setTimeout(resolve, CLOSING_MS, value);
       },
     };
     useDialogs.setState(({queue}) => ({queue: [...queue, question]}));
