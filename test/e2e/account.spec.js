@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import {
   expectAccessible,
   press,
@@ -206,4 +207,13 @@ test('the larger count of uses stands, is re-sent after a failure and outlasts s
   await expect(phone.button('Sign in')).toBeVisible();
   await expect(phone.text('0 of 3 free uses left')).toBeVisible();
   expect(await storedToken(page)).toBeNull();
+});
+
+test('a new month’s uses show when the app returns to the front', async ({page, phone}) => {
+  await page.clock.install();
+  await phone.open({storage: spentUses(3)});
+  await expect(phone.text('0 free uses left')).toBeVisible();
+  await page.clock.setSystemTime(dayjs().add(1, 'month').startOf('month').toDate());
+  await returnToFront(phone);
+  await expect(phone.text('3 free uses left')).toBeVisible();
 });

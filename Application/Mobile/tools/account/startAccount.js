@@ -1,5 +1,6 @@
 import {recheckEntitlements, watchEntitlementEnds} from '../entitlementStore';
 import {onReconnect} from '../networkStore';
+import {useQuota} from '../quotaStore';
 import {useSettings} from '../settingsStore';
 import {sendUsesAsKept} from './quotaSync';
 import {refreshAccount} from './refreshAccount';
@@ -8,6 +9,8 @@ import {refreshSubscriptions} from './subscriptions';
 /** Asks the store, and the server if signed in, what the user has now. It never rejects. */
 export function refreshMembership(services) {
   recheckEntitlements();
+  // Makes the screens count the uses again, in case a new month has begun.
+  useQuota.setState({});
   return Promise.all([refreshSubscriptions(services), refreshAccount(services)]);
 }
 
