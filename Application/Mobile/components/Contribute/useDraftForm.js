@@ -11,6 +11,7 @@ import {confirm} from '../../tools/dialogStore';
 import {notify} from '../../tools/notify';
 import {useServices} from '../../tools/ServicesContext';
 import useAction from '../Common/useAction';
+import useSignInGate from '../Common/useSignInGate';
 import {REWARD_NUMBERS, rewardSteps} from './RewardChecklist';
 
 const resolver = zodResolver(spotFormSchema);
@@ -31,6 +32,7 @@ function acceptOrdinary(check) {
 export default function useDraftForm({id, fields, photos}) {
   const services = useServices();
   const navigation = useNavigation();
+  const gate = useSignInGate();
   const [defaultValues] = useState(fields);
   const form = useForm({resolver, defaultValues});
   const values = useWatch({control: form.control});
@@ -59,6 +61,8 @@ export default function useDraftForm({id, fields, photos}) {
     const final = checkSubmission({...valid, photos: finished});
     if (!final.canSubmit || !finished.every(isReady)) return nameWhatIsMissing();
     if (!final.rewardEligible && !(await acceptOrdinary(final))) return undefined;
+    // The session may have ended while the form was open.
+    if (!(await gate({reason: t('contribute.signInToAdd')}))) return undefined;
     await queueDraft(services, id, {confirmOrdinary: !final.rewardEligible});
     return navigation.isFocused() && navigation.popTo('Submissions');
   }

@@ -46,7 +46,7 @@ export default function MapPane({parking}) {
             />
           </SpotRow>
         ) : (
-          <MapButtons position={position} onMove={camera.setMove} onFound={parking.centreOn} />
+          <MapButtons position={position} onMove={camera.zoom} onFound={camera.showPosition} />
         )}
       </MapOverlay>
     </View>

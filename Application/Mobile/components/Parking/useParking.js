@@ -4,39 +4,16 @@ import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toPins} from '../../tools/parking/describeSpot';
 import {boxOf, freeAt, searchSpots} from '../../tools/parking/findSpots';
-import {useMapMemory} from '../../tools/parking/spotCache';
-import {expireAreas, viewAround} from '../../tools/parking/spotSync';
+import {expireAreas} from '../../tools/parking/spotSync';
 import useAreaSync from './useAreaSync';
 import useCachedSpots from './useCachedSpots';
+import useMapCamera from './useMapCamera';
 import useMinute from './useMinute';
 import usePosition from './usePosition';
 
-const STREET_ZOOM = 14.4;
 const SPOT_ZOOM = 16;
 // A chosen pin is brought this far above the middle, where its card does not cover it.
 const CARD_LIFT = 70;
-
-/** Where the map looks. It goes to the first GPS fix, unless the user has moved it by then. */
-function useCamera(position) {
-  const [initial] = useState(() => useMapMemory.getState().camera ?? {zoom: STREET_ZOOM});
-  const [shown, setShown] = useState(null);
-  const [move, setMove] = useState();
-  const [steered, setSteered] = useState(false);
-  if (position && !steered && !move) {
-    setMove({type: 'view', centre: position, zoom: STREET_ZOOM, jump: true});
-  }
-
-  // Until the map has drawn, and if it cannot, the list works from the phone's position.
-  const centre = shown ? null : (position ?? initial.centre);
-  const view = useMemo(() => shown ?? (centre && viewAround(centre)), [shown, centre]);
-
-  function onMoved(next) {
-    setShown(next);
-    if (next.byUser) setSteered(true);
-    useMapMemory.setState({camera: {centre: next.centre, zoom: next.zoom}});
-  }
-  return {initial, view, move, setMove, steered, setSteered, onMoved};
-}
 
 /** The state of the Parking tab. `wanted` is a spot that another screen asks it to show. */
 export default function useParking(wanted) {
@@ -45,13 +22,13 @@ export default function useParking(wanted) {
   const all = useCachedSpots();
   const now = useMinute();
   const position = usePosition({ask: true});
-  const camera = useCamera(position);
+  const camera = useMapCamera(position);
   const sync = useAreaSync(camera.view);
   const [listed, setListed] = useState(false);
   const [query, setQuery] = useState('');
   const [onlyFree, setOnlyFree] = useState(false);
   const [selectedId, select] = useState(null);
-  const {view, setMove, setSteered} = camera;
+  const {view, showSpots} = camera;
 
   const settledQuery = useDeferredValue(query);
   const spots = useMemo(() => {
@@ -73,11 +50,11 @@ export default function useParking(wanted) {
     setQuery('');
     setOnlyFree(false);
     select(wanted.id);
-    setMove({type: 'view', centre: wanted, zoom: SPOT_ZOOM, lift: CARD_LIFT, jump: true});
-  }, [wanted, setMove]);
+    showSpots({type: 'view', centre: wanted, zoom: SPOT_ZOOM, lift: CARD_LIFT, jump: true});
+  }, [wanted, showSpots]);
 
   // A driver who looks at another part of town wants the spots nearest to that.
-  const fromMe = position !== null && (!camera.steered || boxContains(view.box, position));
+  const fromMe = position !== null && (camera.leader !== 'user' || boxContains(view.box, position));
 
   return {
     all,
@@ -97,7 +74,7 @@ export default function useParking(wanted) {
     select(id) {
       const centre = pins?.find(pin => pin.id === id);
       select(id);
-      if (centre) setMove({type: 'view', centre, lift: CARD_LIFT});
+      if (centre) showSpots({type: 'view', centre, lift: CARD_LIFT});
     },
     search(text) {
       setQuery(text);
@@ -106,11 +83,7 @@ export default function useParking(wanted) {
     showList: () => setListed(true),
     showMap() {
       setListed(false);
-      if (query && spots.length > 0) setMove({type: 'fit', box: boxOf(spots)});
-    },
-    centreOn(centre) {
-      setSteered(false);
-      setMove({type: 'view', centre, zoom: Math.max(STREET_ZOOM, view?.zoom ?? 0)});
+      if (query && spots.length > 0) showSpots({type: 'fit', box: boxOf(spots)});
     },
   };
 }
