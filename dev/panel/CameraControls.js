@@ -5,7 +5,7 @@ import {Amount, Choice, Group, Toggle, Trigger} from './fields';
 
 const FEEDS = {drive: 'Simulated drive', file: 'Video file', webcam: 'Webcam'};
 const FAULTS = {none: 'None', error: 'Camera error', stall: 'Stall', call: 'Phone call'};
-const EXTENSIONS = {mp4: '.mp4, as on Android', mov: '.mov, as on iOS'};
+const EXTENSIONS = {mp4: '.mp4 (Android)', mov: '.mov (iOS)'};
 const SCENARIO_LABELS = Object.fromEntries(
   Object.entries(SCENARIOS).map(([name, {label}]) => [name, label]),
 );
