@@ -1,5 +1,5 @@
-import {pad} from '../geometry.js';
-import {fitWithin} from '../media/canvas.js';
+import {centre, clamp, pad, union} from '../geometry.js';
+import {copyRegion, fitWithin, freeCanvas} from '../media/canvas.js';
 import {writeImage} from '../media/writeImage.js';
 import {withPictures} from './pictures.js';
 
@@ -15,9 +15,8 @@ function rails(line, gap) {
   );
 }
 
-function drawMarks(context, {kind, marks: {vehicle, line, lamp}}, video) {
-  const zoom = context.canvas.width / video.width;
-  const weight = Math.max(video.width, video.height) / 180;
+function drawMarks(context, {kind, marks: {vehicle, line, lamp}}) {
+  const weight = context.canvas.width / 180;
   const stroke = (colour, trace, thickness = 1) => {
     context.beginPath();
     trace();
@@ -27,7 +26,6 @@ function drawMarks(context, {kind, marks: {vehicle, line, lamp}}, video) {
   const outline = (colour, {x, y, w, h}) =>
     stroke(colour, () => context.roundRect(x, y, w, h, 2 * weight));
 
-  context.scale(zoom, zoom);
   Object.assign(context, {lineCap: 'round', lineJoin: 'round'});
   rails(line, 3 * weight).forEach(rail =>
     stroke(INK.road, () => rail.forEach(({x, y}) => context.lineTo(x, y)), 0.5),
@@ -36,14 +34,23 @@ function drawMarks(context, {kind, marks: {vehicle, line, lamp}}, video) {
   outline(kind === 'none' ? INK.cleared : INK.accused, pad(vehicle, weight));
 }
 
+/** A wide band that holds the vehicle and the lamp: most of a portrait picture is sky and bonnet. */
+function bandAround({vehicle, lamp}, {width, height}) {
+  const subject = pad(union(vehicle, lamp ?? vehicle), width / 16);
+  const h = Math.min(height, Math.max(subject.h, (9 * width) / 16));
+  return {x: 0, y: clamp(centre(subject).y - h / 2, 0, height - h), w: width, h};
+}
+
 /** Writes a JPEG of a finding's moment, with the vehicle, the line and the lamp marked. */
 export const writeAnnotatedStill = (video, finding, uri, job) =>
-  withPictures(
-    video,
-    [finding],
-    canvas => {
-      drawMarks(canvas.getContext('2d'), finding, video);
-      return writeImage(canvas, uri, job, {quality: 0.85});
-    },
-    fitWithin(video, MAX_SIDE),
-  );
+  withPictures(video, [finding], async picture => {
+    const band = bandAround(finding.marks, video);
+    drawMarks(picture.getContext('2d'), finding);
+    const {canvas} = copyRegion(
+      picture,
+      band,
+      fitWithin({width: band.w, height: band.h}, MAX_SIDE),
+    );
+    await writeImage(canvas, uri, job, {quality: 0.85});
+    freeCanvas(canvas);
+  });

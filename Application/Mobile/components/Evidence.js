@@ -65,7 +65,7 @@ export default function Evidence({route: {params}}) {
       footer={
         evidence ? <HandOver evidence={evidence} /> : <PrepareBar job={job} onPrepare={prepare} />
       }>
-      {!evidence && <Choices plan={plan} />}
+      {!evidence && <Choices plan={plan} size={params.size} />}
       <Banner
         tone="warning"
         icon="eye"

@@ -129,7 +129,9 @@ function judgePassage(passage, signals, appearedSec) {
 }
 
 function judgeWaiting(readings, signals) {
-  const reading = findWait(readings.filter(({isOnOurWay, clearM}) => isOnOurWay && clearM < 1));
+  const reading = findWait(
+    readings.filter(each => each.isOnOurWay && each.isLineSeen && each.clearM < 1),
+  );
   const span = reading && {fromSec: reading.sec, toSec: reading.sec + WAITING.sec};
   const red = span && redThroughout(signals, span.fromSec, span.toSec);
   return red ? [{...span, kind: 'none', reason: 'waitedAtRed', reading, lamp: red[0]}] : [];

@@ -38,9 +38,11 @@ export default function OpenClip({clip, recording}) {
     const moment = {sec, fromSec: sec, toSec: sec, trackId: chosen?.id, plateText: chosen?.text};
     return chosenResults.find(isViolation) ?? moment;
   }
+  const size = plateScan.scan && {width: plateScan.scan.width, height: plateScan.scan.height};
+  const open = (screen, subject) => navigation.navigate(screen, {clipId: clip.id, size, subject});
   const actionsOn = subjectOf => ({
-    onSave: () => navigation.navigate('ViolationClip', {clipId: clip.id, subject: subjectOf()}),
-    onEvidence: () => navigation.navigate('Evidence', {clipId: clip.id, subject: subjectOf()}),
+    onSave: () => open('ViolationClip', subjectOf()),
+    onEvidence: () => open('Evidence', subjectOf()),
   });
 
   function replay(result) {

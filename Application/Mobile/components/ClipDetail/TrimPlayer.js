@@ -6,11 +6,11 @@ import RangeField from '../Common/Player/RangeField';
 import Stage from './Stage';
 
 /** The player and handles of a `useTrim`. */
-export default function TrimPlayer({trim: {range, limits, shown, playback, change}}) {
+export default function TrimPlayer({trim: {range, limits, shown, playback, change}, size}) {
   const {t} = useTranslation();
   return (
     <View style={styles.player}>
-      <Stage playback={playback} />
+      <Stage playback={playback} size={size} />
       <PlayerControls playback={playback} {...shown} />
       <RangeField
         label={t('clip.trim.length', {seconds: (range.toSec - range.fromSec).toFixed(1)})}

@@ -7,11 +7,11 @@ import Checklist from './Checklist';
 
 const SIZES = [10, 30, 50].map(value => ({value, label: `${value} MB`}));
 
-export default function Choices({plan}) {
+export default function Choices({plan, size}) {
   const {t} = useTranslation();
   return (
     <>
-      <TrimPlayer trim={plan.trim} />
+      <TrimPlayer trim={plan.trim} size={size} />
       <Section>
         {plan.plateChoices.length > 0 && (
           <ChoiceRow
