@@ -87,6 +87,17 @@ test('surveys come more often the more the picture changes', () => {
   assert.deepEqual([still, walker, swing], [3, 8, 16]);
 });
 
+test('something that shows for a fifth of a second between routine surveys is surveyed', () => {
+  const isShown = sec => sec > 0.9 && sec < 1.1;
+  const frames = film(2, 30, sec => ({
+    pan: {x: 20 * sec, y: 0},
+    objects: isShown(sec) ? [{box: grow(START, 1.5), seed: 5}] : [],
+  }));
+  const roleOf = createSampler();
+  const surveyed = frames.filter((frame, n) => roleOf(frame, {isEndOfShot: n === 0}) === 'survey');
+  assert.ok(surveyed.some(({sec}) => isShown(sec)));
+});
+
 test('a luma plane and RGBA shrink to the same grey', () => {
   const size = {width: 1280, height: 720};
   const stride = 1300;

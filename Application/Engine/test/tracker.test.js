@@ -109,6 +109,17 @@ test('a cut ends a mask at once, unless its object is still there', () => {
   );
 });
 
+test('an object that stays in view does not keep a point for every frame', () => {
+  const box = {x: 300, y: 150, w: 50, h: 50};
+  const [still] = film(0, 30, () => ({objects: [{box, seed: 5}]}));
+  const tracker = createTracker(RULES, () => {});
+  for (let index = 0; index < 9000; index++) {
+    tracker.advance({...still, sec: index / 30});
+    if (index % 12 === 0) tracker.observe([{box, score: 1}]);
+  }
+  assert.ok(tracker.tracks()[0].path.length < 800);
+});
+
 test('thinned samples stay close to every point of the path, and a straight path needs two', () => {
   const steps = fc.array(fc.integer({min: -6, max: 6}), {minLength: 1, maxLength: 200});
   const pathOf = moves => {

@@ -3,7 +3,7 @@ import {carry, centre, clamp, grow, pad, shareInside, wholePicture} from '../geo
 import {findTemplate, takeTemplate} from './template.js';
 
 // Above SURE no wider search is made and the template is kept, which stops drift from adding up.
-// Below LOST the object is hidden or gone. A far jump has to reach FAR to be believed.
+// Below FAR the widest search is made, and below LOST the object is hidden or gone.
 const LIKENESS = {SURE: 0.93, GOOD: 0.8, FAR: 0.7, LOST: 0.55};
 const NEAR_REACH = 0.4;
 const FAR_REACH = 1.2;
@@ -49,7 +49,8 @@ export function createFollower(startFrame, startBox, {context = [1, 1], velocity
   let previous = startFrame;
   let region = startRegion;
   let held = true;
-  let template = takeTemplate(previous, region);
+  const firstTemplate = takeTemplate(startFrame, startRegion);
+  let template = firstTemplate;
 
   // A jolt of the camera throws a small object far, but its surroundings are still easy to find.
   function carriedBySurroundings(frame) {
@@ -72,6 +73,13 @@ export function createFollower(startFrame, startBox, {context = [1, 1], velocity
     return best;
   }
 
+  // Each renewal would add its error to the last, but for this check against the first look.
+  function renewTemplate(frame) {
+    const checked = template !== firstTemplate && findTemplate(firstTemplate, frame, region, 0);
+    if (checked.likeness >= LIKENESS.GOOD) region = checked.region;
+    template = takeTemplate(frame, region);
+  }
+
   function step(frame, ride) {
     const seconds = frame.sec - previous.sec;
     const guess = ride && !held ? carry(region, ...ride) : advance(region, velocity, seconds);
@@ -82,7 +90,7 @@ export function createFollower(startFrame, startBox, {context = [1, 1], velocity
       const trust = Math.min(1, Math.abs(seconds) / ZOOM_SMOOTHING_SEC);
       velocity = {x, y, zoom: velocity.zoom + (zoom - velocity.zoom) * trust};
       region = found.region;
-      if (found.likeness < LIKENESS.SURE) template = takeTemplate(frame, region);
+      if (found.likeness < LIKENESS.SURE) renewTemplate(frame);
     } else {
       const kept = Math.exp(-Math.abs(seconds) / GLIDE_SEC);
       velocity = {x: velocity.x * kept, y: velocity.y * kept, zoom: velocity.zoom * kept ** 4};

@@ -10,7 +10,6 @@ const RULES = {
   minWidth: 12,
   lostSec: 0.9,
   patience: track => Math.min(4, 1 + track.sightings),
-  // Weaker detections only keep a known track going.
   minBirthScore: 0.35,
 };
 // The sum of a track's scores: one sure sighting or two doubtful ones.
@@ -18,7 +17,9 @@ const MIN_EVIDENCE = 0.55;
 // Beyond its sightings a box may be sliding onto whatever hides the object, so little is kept.
 const LEAD_SEC = 0.8;
 const TRAIL_SEC = 0.4;
-const TOLERANCE = 0.02;
+const TOLERANCE = 0.03;
+// Specks on the horizon would be most of a scan's size, and nothing uses them.
+const MIN_HEIGHT_SHARE = 0.05;
 
 /** The camera car's own bonnet or dashboard, which the detector takes for a car. */
 const isBonnet = ({y, w, h}, {width, height}) =>
@@ -38,8 +39,12 @@ export function createObjectWatcher(kind, size) {
   let count = 0;
 
   const tracker = createTracker(RULES, track => {
-    if (track.evidence < MIN_EVIDENCE && !track.hasPlate) return;
-    const samples = samplesOf(visiblePath(track, size), TOLERANCE);
+    const path = visiblePath(track, size);
+    const isNear = path.some(
+      ({box}) => box.h >= MIN_HEIGHT_SHARE * Math.min(size.width, size.height),
+    );
+    if (!track.hasPlate && (track.evidence < MIN_EVIDENCE || !isNear)) return;
+    const samples = samplesOf(path, TOLERANCE);
     finished.push({id: track.id, kind, label: winner(track.labels), samples});
   });
 

@@ -1,7 +1,8 @@
 // Tracks all plate-shaped text. Only when a track ends is it read, and kept or dropped.
+import {scaleFor} from '../detection/crop.js';
 import {findPlates} from '../detection/findPlates.js';
 import {vehicleOf} from '../detection/judgePlate.js';
-import {clipTo, overlap, shareInside} from '../geometry.js';
+import {clipTo, grow, overlap, shareInside, wholePicture} from '../geometry.js';
 import {isOverlay, withSighting} from './overlay.js';
 import {widenWhereUnsure} from './path.js';
 import {planPlateLooks} from './plateLooks.js';
@@ -21,7 +22,13 @@ const RULES = {
 };
 const MIN_FOUND_WIDTH = 18;
 // Surveys find the plates whose vehicle is too near or too dark to be recognised.
-const SURVEY_SIZES = [640, 320, 448, 320];
+// They take turns; `share` is the middle part of the picture, where the road ahead is.
+const SURVEYS = [
+  {share: 1, size: 736},
+  {share: 1, size: 320},
+  {share: 0.45, size: 480},
+  {share: 1, size: 384},
+];
 
 const isSame = (a, b) => shareInside(a.box, b.box) > 0.5 || shareInside(b.box, a.box) > 0.5;
 
@@ -59,8 +66,11 @@ export function createPlateWatcher(vehicleTracker, size, job) {
     finished.at(-1).catch(() => {});
   });
 
-  const survey = (picture, turn) =>
-    findPlates(picture, {size: SURVEY_SIZES[turn % SURVEY_SIZES.length]});
+  function survey(picture, turn) {
+    const look = SURVEYS[turn % SURVEYS.length];
+    const region = grow(wholePicture(size), look.share);
+    return findPlates(picture, {region, scale: Math.min(scaleFor(region, look.size), 1.5)});
+  }
 
   async function inspect(picture, frame, surveyed) {
     const vehicles = vehicleTracker.tracks();

@@ -31,11 +31,19 @@ function rounded({sec, box}) {
   return {sec: roundSec(sec), box: {x, y, w: side(box.x + box.w - x), h: side(box.y + box.h - y)}};
 }
 
-export function samplesOf(path, tolerance = DEFAULT_TOLERANCE) {
+/** The points that a path needs: its ends, its bends, and where guessing starts or stops. */
+export function thin(path, tolerance) {
   const kept = [0];
   for (let index = 1; index < path.length; index++) {
     const isDue = index === path.length - 1 || index - kept.at(-1) > MAX_POINTS_SKIPPED;
-    if (isDue || !isStraight(path, kept.at(-1), index + 1, tolerance)) kept.push(index);
+    const isNeeded =
+      isDue ||
+      [-1, 1].some(side => path[index + side].held !== path[index].held) ||
+      !isStraight(path, kept.at(-1), index + 1, tolerance);
+    if (isNeeded) kept.push(index);
   }
-  return kept.map(index => rounded(path[index]));
+  return kept.map(index => path[index]);
 }
+
+export const samplesOf = (path, tolerance = DEFAULT_TOLERANCE) =>
+  thin(path, tolerance).map(rounded);

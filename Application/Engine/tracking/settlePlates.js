@@ -65,7 +65,8 @@ function joinVehicles(vehicles, plates) {
 function wordingOf({readings, appearances}) {
   const pooled = appearances.flatMap(plate => plate.readings);
   const {text, confidence = 0} = vote(pooled);
-  if (confidence < MIN_CONFIDENCE) return null;
+  // Digits alone are more often a fleet number, or the legible end of a plate, than a whole one.
+  if (confidence < (/[A-Z]/.test(text) ? MIN_CONFIDENCE : SURE_CONFIDENCE)) return null;
   return {
     text,
     confidence: Math.round(confidence * 100) / 100,

@@ -8,8 +8,8 @@ const TIME_SLACK_SEC = 0.002;
 const MASK_GROWTH = {plate: [1.3, 1.6], face: [1.4, 1.4]};
 const HAND_DRAWN_GROWTH = [1.1, 1.1];
 
-// A moving object is smeared along its path for as long as the shutter is open.
-const SMEAR_SEC = 1 / 60;
+// A fast object is smeared along its path, and placed less exactly along it.
+const SMEAR_SEC = 1 / 30;
 const MAX_SMEAR_SHARE = 0.5;
 
 export function trackSpan({samples, fromSec, toSec}) {

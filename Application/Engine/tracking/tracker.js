@@ -2,11 +2,14 @@
 import {blend, clipTo, overlap, shareInside, union} from '../geometry.js';
 import {createFollower} from './follower.js';
 import {bendTo, followThrough, isGone, reconcile} from './path.js';
+import {thin} from './samples.js';
 
 // How far back from its first sighting an object can be followed. Each second costs 9 MB.
 const HISTORY_SEC = 3;
 // How long a hidden object is still taken to be on its carrier.
 const RIDE_SEC = 1.5;
+// A path is final up to its last sighting, so a long one is thinned as it grows.
+const THINNING = {points: 600, tolerance: 0.01};
 const MIN_FIT = 0.25;
 const CLEAN_FIT = 0.5;
 const PART_RESHAPING = 0.35;
@@ -18,6 +21,8 @@ const PART_RESHAPING = 0.35;
  * @property {number} lostSec how long its pixels can go unrecognised
  * @property {(track) => number} patience how many looks in a row may miss it while its pixels hold
  * @property {boolean} coverBoth for masks: where follower and detector differ, cover both
+ * @property {boolean} [matchParts] whether a detection may be a part of the object, or hold it
+ * @property {number} [minBirthScore] a weaker detection only keeps a known track going
  */
 
 export const boxOf = track => track.path.at(-1).box;
@@ -51,6 +56,10 @@ export function createTracker(rules, onEnd) {
   }
 
   function restart(track, velocity) {
+    const {path, thinnedCount = 0} = track;
+    if (path.length - thinnedCount > THINNING.points) {
+      track.thinnedCount = path.push(...thin(path.splice(thinnedCount), THINNING.tolerance));
+    }
     track.follower = createFollower(history[0], boxOf(track), {...rules, velocity});
     track.seenAt = track.path.length - 1;
     track.heldSec = history[0].sec;
