@@ -1,49 +1,59 @@
-import {clipTo, grow, overlap, wholePicture} from '../geometry.js';
+import pMap from 'p-map';
+import {clipTo, wholePicture} from '../geometry.js';
+import {poolSize} from '../models/pool.js';
 import {scaleFor} from './crop.js';
-import {findFaces} from './findFaces.js';
 import {findObjects} from './findObjects.js';
-import {findPlates} from './findPlates.js';
-import {judgePlate, vehicleOf} from './judgePlate.js';
-import {cluster, mergeOverlapping} from './merge.js';
-import {readPlate} from './readPlate.js';
+import {mergeOverlapping} from './merge.js';
+import {photoFaces} from './photoFaces.js';
+import {photoPlates} from './photoPlates.js';
+import {isCutOff, pyramid, tilesOf} from './tiles.js';
 
-async function platesIn(source, vehicles) {
-  const found = await Promise.all([
-    findPlates(source, {size: 640}),
-    ...vehicles.map(({box}) => findPlates(source, {region: grow(box, 1.1), size: 256})),
-  ]);
-  const candidates = cluster(found.flat(), (a, b) => overlap(a.box, b.box) > 0.3);
-  const read = await Promise.all(candidates.map(([best]) => readPlate(source, best)));
-  return read.flatMap(plate => {
-    const verdict = judgePlate(plate, {onVehicle: Boolean(vehicleOf(plate.box, vehicles))});
-    return verdict === 'other'
-      ? []
-      : {...plate, text: verdict === 'plate' ? plate.text : undefined};
+// Doubtful vehicles and persons still show where to look for plates and faces.
+const HINT_SCORE = 0.25;
+const REPORT_SCORE = 0.35;
+
+/** A car with a legible plate is about 140 px wide, so a third of the picture's size shows it. */
+async function photoObjects(source, each) {
+  const scaleAt = size => scaleFor(wholePicture(source), size);
+  const finest = Math.max(Math.min(0.65, scaleAt(832)), Math.min(1 / 3, scaleAt(2048)));
+  const tiles = pyramid(scaleAt(320), finest, 2.6).flatMap(scale =>
+    tilesOf(source, scale, {side: 832, overlap: 96}),
+  );
+  const found = await each(tiles, async tile => {
+    const objects = await findObjects(source, {...tile, minScore: HINT_SCORE});
+    return objects.filter(({box}) => !isCutOff(box, tile, source));
   });
+  return mergeOverlapping(found, 0.5);
 }
 
-async function facesIn(source) {
-  const whole = wholePicture(source);
-  const found = await Promise.all([
-    findFaces(source, {scale: scaleFor(whole, 1536)}),
-    findFaces(source, {scale: scaleFor(whole, 640), model: 'blazeFace'}),
-  ]);
-  return mergeOverlapping(found.flat(), 0.3);
-}
+/**
+ * Everything of the kinds in `find` (plates, faces, vehicles, persons, trafficLights) in a whole
+ * photo. The source must stay as it is until this settles.
+ */
+export async function detect(source, {find, signal, onProgress}) {
+  const rounds = 1 + 2 * find.filter(kind => kind === 'plates' || kind === 'faces').length;
+  let done = 0;
+  // One round of work. Tiles are cut only as workers free up, so a large photo is never copied whole.
+  async function each(items, step) {
+    const run = async item => {
+      const result = await step(item);
+      done += 1 / items.length;
+      onProgress?.(done / rounds);
+      return result;
+    };
+    return (await pMap(items, run, {concurrency: 2 * poolSize(), signal})).flat();
+  }
 
-/** Everything of the kinds in `find` in a whole photo. */
-export async function detect(source, {find}) {
-  const objects = await findObjects(source);
-  const ofKind = kind => objects.filter(object => object.kind === kind);
+  const objects = await photoObjects(source, each);
+  const ofKind = (kind, minScore) =>
+    objects.filter(one => one.kind === kind && one.score >= minScore);
   const finders = {
-    plates: () => platesIn(source, ofKind('vehicle')),
-    faces: () => facesIn(source),
-    vehicles: () => ofKind('vehicle'),
-    persons: () => ofKind('person'),
-    trafficLights: () => ofKind('trafficLight'),
+    plates: () => photoPlates(source, ofKind('vehicle', HINT_SCORE), each),
+    faces: () => photoFaces(source, ofKind('person', HINT_SCORE), each),
+    vehicles: () => ofKind('vehicle', REPORT_SCORE),
+    persons: () => ofKind('person', REPORT_SCORE),
+    trafficLights: () => ofKind('trafficLight', REPORT_SCORE),
   };
   const found = await Promise.all(find.map(kind => finders[kind]()));
-  return found
-    .flat()
-    .map(({line, raw, ...detection}) => ({...detection, box: clipTo(detection.box, source)}));
+  return found.flat().map(detection => ({...detection, box: clipTo(detection.box, source)}));
 }

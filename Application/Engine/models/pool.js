@@ -25,7 +25,8 @@ export const poolSize = pool.size;
 export const warmModels = find => pool.warm([...new Set(find.flatMap(kind => MODELS_FOR[kind]))]);
 
 /** Runs a task of detection/worker/tasks.js. The image's pixels move to the worker. */
-export const runTask = pool.run;
+export const runTask = (name, image, options) =>
+  pool.run({name, image, options, models: name === 'textReader' ? ['textFinder', name] : [name]});
 
 /** Frees the workers' memory and rejects their tasks. The next task starts them again. */
 export const releasePool = pool.release;

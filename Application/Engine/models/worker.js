@@ -11,4 +11,11 @@ WebAssembly.Memory = new Proxy(Memory, {
     new Memory({...limits, maximum: Math.min(limits.maximum, MAX_WASM_PAGES)}),
 });
 
-expose({startRuntime, loadModel, run: (model, image, options) => TASKS[model](image, options)});
+let lastTask = Promise.resolve();
+
+function run(task, image, options) {
+  lastTask = lastTask.then(() => TASKS[task](image, options));
+  return lastTask;
+}
+
+expose({startRuntime, loadModel, run});

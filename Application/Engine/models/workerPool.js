@@ -9,7 +9,7 @@ function startMember({spawn, loadAsset}) {
   const worker = spawn();
   const remote = wrap(worker);
   const pending = new Set();
-  const models = new Set();
+  const loaded = new Set();
   const handOver = async name => {
     const bytes = await loadAsset(name);
     return transfer(bytes, [bytes.buffer]);
@@ -24,16 +24,16 @@ function startMember({spawn, loadAsset}) {
       worker.terminate();
       pending.forEach(reject => reject(error));
     },
-    /** Without an image, it only loads the model. */
-    run({model, image, options}) {
-      if (!models.has(model)) {
-        models.add(model);
+    /** Without a task's name, it only loads the models. */
+    run({models, name, image, options}) {
+      for (const model of models.filter(one => !loaded.has(one))) {
+        loaded.add(model);
         ready = ready.then(async () => remote.loadModel(model, await handOver(model)));
       }
       return new Promise((resolve, reject) => {
         pending.add(reject);
         ready
-          .then(() => image && remote.run(model, transfer(image, [image.data.buffer]), options))
+          .then(() => name && remote.run(name, transfer(image, [image.data.buffer]), options))
           .then(result => {
             pending.delete(reject);
             resolve(result);
@@ -80,18 +80,15 @@ export function createWorkerPool({spawn, loadAsset, size: initialSize}) {
     resize(count) {
       size = count;
     },
-    run: (model, image, options) =>
+    run: task =>
       new Promise((resolve, reject) => {
-        queue.push({task: {model, image, options}, resolve, reject});
+        queue.push({task, resolve, reject});
         dispatch();
       }),
     async warm(models) {
       dispatch();
       while (members.length < size) addMember();
-      const loads = members.flatMap(member =>
-        models.map(model => member.run({model}).finally(dispatch)),
-      );
-      await Promise.all(loads);
+      await Promise.all(members.map(member => member.run({models}).finally(dispatch)));
     },
     release() {
       const cancelled = new EngineError('cancelled');

@@ -1,6 +1,6 @@
 import {runModel} from '../../models/runtime.js';
 import {mergeOverlapping} from '../merge.js';
-import {logit, sigmoid} from './logits.js';
+import {logit, sigmoid} from '../logits.js';
 
 const SAME_FACE_OVERLAP = 0.3;
 

@@ -1,7 +1,7 @@
 import {DISTANCE_BINS, OBJECT_CLASSES} from '../../models/classes.js';
 import {runModel} from '../../models/runtime.js';
 import {mergeOverlapping} from '../merge.js';
-import {logit, sigmoid} from './logits.js';
+import {logit, sigmoid} from '../logits.js';
 
 const STRIDES = [8, 16, 32];
 const SAME_OBJECT_OVERLAP = 0.5;

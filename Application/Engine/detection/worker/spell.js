@@ -1,13 +1,17 @@
 // Decodes the reader's output, a probability for each character at each step along the line.
 import {READER_CHARACTERS} from '../../models/classes.js';
-import {isChinesePlate, plateFormat, PROVINCES, startsPlate} from '../plateGrammar.js';
+import {isChinesePlate, plateFormat, plateKey, PROVINCES, startsPlate} from '../plateGrammar.js';
 
 const BLANK = '';
-export const UNKNOWN = '?';
+const UNKNOWN = '?';
 const COLUMNS = [BLANK, ...READER_CHARACTERS, UNKNOWN];
-const SEPARATORS = ' ·-.:';
-const BEAM_WIDTH = 12;
-const UNLIKELY = 1e-4;
+const KEYS = COLUMNS.map(character => plateKey(character.replace('l', '1').replace(':', '')));
+// A small or strange character is often an emblem, a sticker or a bolt.
+const EMBLEM_SHARES = COLUMNS.map(character => (/[a-z?]/.test(character) ? 0.5 : 0));
+const BEAM_WIDTH = 10;
+const UNLIKELY = 2e-4;
+const UNLIKELY_PROVINCE = 2e-6;
+const MAX_PROVINCE_GAIN = 30;
 
 /** Splits the model's flat output into steps. */
 export const stepsOf = data =>
@@ -15,29 +19,43 @@ export const stepsOf = data =>
     data.subarray(step * COLUMNS.length, (step + 1) * COLUMNS.length),
   );
 
-/** The likeliest text with no grammar, with its case and punctuation. */
-export function spellFreely(steps) {
-  const best = steps.map(step => step.indexOf(Math.max(...step)));
-  return best.map((column, index) => (column === best[index - 1] ? '' : COLUMNS[column])).join('');
+const likeliestColumns = steps => steps.map(step => step.indexOf(Math.max(...step)));
+
+/** The likeliest text with no grammar, with its case and punctuation; ? is any other character. */
+export const spellFreely = steps =>
+  likeliestColumns(steps)
+    .map((column, index, all) => (column === all[index - 1] ? '' : COLUMNS[column]))
+    .join('');
+
+/** Where the first and last characters stand, as shares of the line's length. */
+export function spanOf(steps) {
+  const written = likeliestColumns(steps).map(column => KEYS[column] !== BLANK);
+  return {
+    first: (written.indexOf(true) + 0.5) / steps.length,
+    last: (written.lastIndexOf(true) + 0.5) / steps.length,
+  };
 }
 
-/** A step's probabilities by plate character; separators count as blanks. */
+/** A step's likely characters of a `plateKey`, as [character, probability]. Separators count as blanks. */
 function plateOdds(step) {
   const odds = new Map();
-  COLUMNS.forEach((character, column) => {
-    const key = SEPARATORS.includes(character) ? BLANK : character.replace('l', 'I').toUpperCase();
-    odds.set(key, (odds.get(key) ?? 0) + step[column]);
+  const add = (key, probability) => odds.set(key, (odds.get(key) ?? 0) + probability);
+  step.forEach((probability, column) => {
+    add(KEYS[column], probability * (1 - EMBLEM_SHARES[column]));
+    add(BLANK, probability * EMBLEM_SHARES[column]);
   });
-  // A Chinese character that no plate has is most likely a misread province.
+  // A Chinese character that no plate has may also be a misread province.
   const provinces = [...PROVINCES];
-  const share = odds.get(UNKNOWN) / provinces.reduce((sum, key) => sum + odds.get(key), 1e-9);
-  provinces.forEach(key => odds.set(key, odds.get(key) * (1 + Math.min(share / 2, 30))));
-  return [...odds].filter(([key, probability]) => key === BLANK || probability > UNLIKELY);
+  const total = provinces.reduce((sum, key) => sum + odds.get(key), 1e-12);
+  const gain = Math.min(odds.get(UNKNOWN) / total, MAX_PROVINCE_GAIN);
+  provinces.forEach(key => add(key, odds.get(key) * gain));
+  return [...odds].filter(
+    ([key, probability]) =>
+      key === BLANK || probability > (isChinesePlate(key) ? UNLIKELY_PROVINCE : UNLIKELY),
+  );
 }
 
-const SERIAL_DIGITS = {O: '0', I: '1'};
-
-/** The likeliest plate numbers as {text, probability}, best first: a CTC prefix beam search. */
+/** A CTC prefix beam search under the plate grammar. Gives a Map from `plateKey` to probability. */
 export function spellPlates(steps) {
   // `open` paths end in the text's last character, and `closed` ones in a blank.
   let beam = [{text: '', open: 0, closed: 1}];
@@ -49,8 +67,7 @@ export function spellPlates(steps) {
     };
     for (const [seen, probability] of plateOdds(step)) {
       for (const {text, open, closed} of beam) {
-        const inSerial = text.length > 1 && isChinesePlate(text);
-        const character = (inSerial && SERIAL_DIGITS[seen]) || seen;
+        const character = seen === '0' && text.length === 1 && isChinesePlate(text) ? 'O' : seen;
         if (character === BLANK) {
           add(text, 'closed', (open + closed) * probability);
           continue;
@@ -62,11 +79,13 @@ export function spellPlates(steps) {
         }
       }
     }
-    beam = [...next.values()]
-      .sort((a, b) => b.open + b.closed - a.open - a.closed)
-      .slice(0, BEAM_WIDTH);
+    // A faint province would be crowded out, so texts that have one keep a beam of their own.
+    const ranked = [...next.values()].sort((a, b) => b.open + b.closed - a.open - a.closed);
+    beam = [true, false].flatMap(chinese =>
+      ranked.filter(({text}) => isChinesePlate(text) === chinese).slice(0, BEAM_WIDTH),
+    );
   }
-  return beam
-    .filter(({text}) => plateFormat(text))
-    .map(({text, open, closed}) => ({text, probability: open + closed}));
+  return new Map(
+    beam.filter(({text}) => plateFormat(text)).map(({text, open, closed}) => [text, open + closed]),
+  );
 }

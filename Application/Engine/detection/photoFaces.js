@@ -1,0 +1,84 @@
+import {clamp, grow, overlap, shareInside, wholePicture} from '../geometry.js';
+import {scaleFor} from './crop.js';
+import {chanceNeeded, CLOSE_UP_BACKGROUND, faceChance} from './faceEvidence.js';
+import {confirmFace, findFaces, headOf} from './findFaces.js';
+import {blend, cluster} from './merge.js';
+import {isCutOff, pyramid, tilesOf} from './tiles.js';
+
+const NOMINEE_SCORES = {faceBoxes: 0.205, blazeFace: 0.12, head: 0.05};
+const BLAZE_FACE_SIZES = [128, 256, 512];
+const FINEST_PIXELS = 16e6;
+const CLEAR_SCORE = 0.6;
+const MAX_CLOSE_UPS = 120;
+// A doubtful face is also placed less exactly, so its box grows by up to this share.
+const DOUBT_GROWTH = 0.4;
+// Below this height, the face models' silence does not show that a person is turned away.
+const TINY_HEAD = 32;
+const CLEAR_PERSON_SCORE = 0.45;
+
+function surveysOf(source) {
+  const scaleAt = size => scaleFor(wholePicture(source), size);
+  const finest = clamp(Math.sqrt(FINEST_PIXELS / (source.width * source.height)), 0.8, 2);
+  const tiles = pyramid(scaleAt(512), finest, 2).flatMap(scale =>
+    tilesOf(source, scale, {side: 1152, overlap: 96}),
+  );
+  return [
+    ...tiles.map(tile => ({...tile, model: 'faceBoxes'})),
+    ...BLAZE_FACE_SIZES.map(size => ({
+      region: wholePicture(source),
+      scale: scaleAt(size),
+      model: 'blazeFace',
+    })),
+  ];
+}
+
+async function nominate(source, persons, each) {
+  const found = await each(surveysOf(source), async survey => {
+    const faces = await findFaces(source, {...survey, minScore: NOMINEE_SCORES[survey.model]});
+    return faces
+      .filter(({box}) => !isCutOff(box, survey, source))
+      .map(face => ({...face, model: survey.model}));
+  });
+  const heads = persons.map(person => ({...headOf(person), score: NOMINEE_SCORES.head}));
+  return cluster([...found, ...heads], (a, b) => overlap(a.box, b.box) > 0.3).map(group => ({
+    ...blend(group),
+    survey: group.find(({model}) => model === 'faceBoxes')?.score ?? 0,
+  }));
+}
+
+/** The faces of a photo whose persons are known. `each` maps a list on the worker pool. */
+export async function photoFaces(source, persons, each) {
+  const nominees = await nominate(source, persons, each);
+  const clearCount = nominees.filter(({score}) => score >= CLEAR_SCORE).length;
+  const chanceOf = nominee =>
+    Math.max(
+      faceChance(nominee, persons),
+      ...[nominee.score, nominee.closeUp].filter(score => score >= CLEAR_SCORE),
+    );
+  const passes = nominee => chanceOf(nominee) >= chanceNeeded(nominee.box, source, clearCount);
+
+  const doubtful = nominees
+    .filter(
+      nominee =>
+        !passes(nominee) &&
+        (nominee.model === 'blazeFace' || passes({...nominee, closeUp: CLEAR_SCORE - 0.01})),
+    )
+    .sort((a, b) => chanceOf(b) - chanceOf(a))
+    .slice(0, MAX_CLOSE_UPS);
+  const examined = await each(doubtful, async nominee => {
+    const face = await confirmFace(source, nominee.box, {minScore: CLOSE_UP_BACKGROUND});
+    return face ? {...blend([nominee, face]), closeUp: face.score} : [];
+  });
+
+  const faces = [...nominees, ...examined].filter(passes).map(nominee => {
+    const score = chanceOf(nominee);
+    return {kind: 'face', score, box: grow(nominee.box, 1 + DOUBT_GROWTH * (1 - score))};
+  });
+  const tinyHeads = persons
+    .filter(({score}) => score >= CLEAR_PERSON_SCORE)
+    .map(person => ({...headOf(person), score: 0}))
+    .filter(({box}) => box.h < TINY_HEAD);
+  return cluster([...faces, ...tinyHeads], (a, b) => shareInside(b.box, a.box) > 0.85).map(
+    ([best]) => best,
+  );
+}

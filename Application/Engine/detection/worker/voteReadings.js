@@ -1,0 +1,48 @@
+import {spellInLayout, spellLatin} from '../latinLayouts.js';
+import {isChinesePlate, plateFormat} from '../plateGrammar.js';
+
+// Prior odds against a Latin plate in a national layout.
+const FREE_FORM_ODDS = 0.15;
+const ODD_LENGTH_ODDS = 0.25;
+const CHINESE_ODDS = 5;
+// Only China has blue and green plates, and the reader easily overlooks a small province.
+const CHINESE_COLOUR_ODDS = 1000;
+const COLOURS = {chinese: 'blue', newEnergy: 'green'};
+
+function priorOf(key, colour) {
+  const format = plateFormat(key);
+  if (format !== 'latin') return COLOURS[format] === colour ? CHINESE_COLOUR_ODDS : CHINESE_ODDS;
+  const isOddLength = key.length < 6 || key.length > 7;
+  return (spellInLayout(key) ? 1 : FREE_FORM_ODDS) * (isOddLength ? ODD_LENGTH_ODDS : 1);
+}
+
+const withoutProvince = key => (isChinesePlate(key) ? key.slice(1) : key);
+
+/**
+ * The plate number that several readings of one plate agree on, as {text, textScore}. A
+ * reading maps each `plateKey` to its probability.
+ */
+export function voteReadings(readings, colour) {
+  // A mean of square roots favours a text that every view allows over one that a single view is sure of.
+  const supportFor = accepts =>
+    (readings.reduce((sum, reading) => sum + Math.sqrt(accepts(reading)), 0) / readings.length) **
+    2;
+  const votes = [...new Set(readings.flatMap(reading => [...reading.keys()]))]
+    .map(key => ({
+      key,
+      weight: priorOf(key, colour) * supportFor(reading => reading.get(key) ?? 0),
+    }))
+    .sort((a, b) => b.weight - a.weight);
+  if (!votes[0]?.weight) return {text: '', textScore: 0};
+
+  const [{key, weight}] = votes;
+  const lead = weight / votes.reduce((sum, vote) => sum + vote.weight, 0);
+  const serialSupport = supportFor(reading =>
+    [...reading].reduce(
+      (sum, [other, p]) => sum + (withoutProvince(other) === withoutProvince(key) ? p : 0),
+      0,
+    ),
+  );
+  const text = isChinesePlate(key) ? key : spellLatin(key);
+  return {text, textScore: Math.min(serialSupport, lead)};
+}
