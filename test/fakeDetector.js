@@ -48,5 +48,11 @@ export function createFakeDetector({durationSec = 10, failWith} = {}) {
     },
     followBox: (_uri, {box, fromSec = 0, toSec = durationSec}, options) =>
       job(samplesOf(box, [fromSec, toSec]), options),
+    watchRoad(_uri, _params, options) {
+      const {id, box} = FOUND.vehicles;
+      return job({...FAKE_SIZE, lead: {id, box, height: box.h, isOnCourse: true}}, options);
+    },
+    findTargets: (_uri, {kind}, options) =>
+      job({...FAKE_SIZE, boxes: [FOUND[`${kind}s`].box]}, options),
   };
 }

@@ -5,24 +5,18 @@ import {createEngineClient} from '@kerbsight/engine/client/engineClient.js';
 import {createMedia} from '@kerbsight/engine/client/media.js';
 import {chromium} from '@playwright/test';
 import {launchOptions} from '../../test/support/chromium.js';
+import {openWatchedPage} from './chromiumPages.js';
 import {nodeFiles} from './nodeFiles.js';
 
 /** Hosts the page as a WebView does, with strings passed each way over the DevTools protocol. */
-async function mountPage(browser, url, client) {
+async function mountPage(open, client) {
   const key = client.getPageKey();
   const whileMounted = handler => value => client.getPageKey() === key && handler(value);
-  const page = await browser.newPage();
-  page.on('crash', whileMounted(client.pageKilled));
-  page.on('close', whileMounted(client.pageKilled));
-  page.on('pageerror', error => console.error(error));
-  page.on('console', message => console.error(message.text()));
-
-  const session = await page.context().newCDPSession(page);
+  const {page, session} = await open(whileMounted(client.pageKilled));
   session.on(
     'Runtime.bindingCalled',
     whileMounted(({payload}) => client.receive(payload)),
   );
-  await page.goto(url, {timeout: 0});
   await session.send('Runtime.addBinding', {name: 'postToHost'});
   const {result} = await session.send('Runtime.evaluate', {
     expression: 'window.ReactNativeWebView = {postMessage: text => postToHost(text)}; window',
@@ -42,9 +36,9 @@ async function mountPage(browser, url, client) {
 
 /**
  * Opens the shipped engine page in Chromium, behind the same client as the app's. Uris are file
- * paths. What the page logs goes to stderr.
+ * paths.
  */
-export async function openEngine({workers, files = nodeFiles} = {}) {
+export async function openEngine({workers, files = nodeFiles, openPage = openWatchedPage} = {}) {
   const url = pathToFileURL(await buildEngine()).href;
   const browser = await chromium.launch({
     ...launchOptions,
@@ -75,10 +69,14 @@ export async function openEngine({workers, files = nodeFiles} = {}) {
 
   async function remount() {
     await engine.page?.close();
-    engine.page = await mountPage(browser, url, client);
+    engine.page = await mountPage(onGone => openPage(browser, url, onGone), client);
+  }
+  function giveUp(error) {
+    console.error(error.message);
+    client.pageKilled();
   }
   client.subscribe(() => {
-    if (client.getPageKey() !== null) mounting = remount().catch(client.pageKilled);
+    if (client.getPageKey() !== null) mounting = remount().catch(giveUp);
   });
 
   try {

@@ -19,7 +19,7 @@ const SWAP_MESSAGES = `
 /** The shipped engine page in WebKitGTK, from file://, behind the app's own client. */
 export async function openWebKitEngine() {
   const webKit = await openWebKit(pathToFileURL(await buildEngine()).href);
-  const client = createEngineClient({files: nodeFiles, idleMs: Infinity});
+  const client = createEngineClient({files: {...nodeFiles, directUrl: null}, idleMs: Infinity});
   const waiting = ['{"type":"hello"}'];
   let isOpen = true;
 

@@ -225,16 +225,24 @@ test.describe('a faulty WebView yields no file', () => {
   }
 });
 
-test('a file that has a direct address is read without the bridge', async ({codecs, file}) => {
-  const uri = await writePatternVideo(codecs, file('100% 行车 #1.mp4'));
-  const direct = await openEngine({files: {...nodeFiles, readRange: null}});
-  try {
-    await direct.media.still(uri, {sec: 0.5, outputUri: file('still.jpg')});
-    expect(frameNumber(await readPicture(file('still.jpg')))).toBe(15);
-  } finally {
-    await direct.close();
-  }
-});
+const HOSTS = {
+  'a file that has a direct address is read without the bridge': {readRange: null},
+  'the bridge takes over if that address fails': {
+    directUrl: path => nodeFiles.directUrl(`${path}.missing`),
+  },
+};
+for (const [name, host] of Object.entries(HOSTS)) {
+  test(name, async ({codecs, file}) => {
+    const uri = await writePatternVideo(codecs, file('100% 行车 #1.mp4'));
+    const direct = await openEngine({files: {...nodeFiles, ...host}});
+    try {
+      await direct.media.still(uri, {sec: 0.5, outputUri: file('still.jpg')});
+      expect(frameNumber(await readPicture(file('still.jpg')))).toBe(15);
+    } finally {
+      await direct.close();
+    }
+  });
+}
 
 test('the page may reach no network', async ({engine}) => {
   const blockedBy = await engine.page.evaluate(

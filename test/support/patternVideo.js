@@ -56,11 +56,12 @@ async function encodeFrames({png, count, codec}) {
       const data = new Uint8Array(chunk.byteLength);
       chunk.copyTo(data);
       encoded.packets.push({data, type: chunk.type});
-      if (config)
-        {encoded.config ??= {
+      if (config) {
+        encoded.config ??= {
           ...config,
           description: config.description && new Uint8Array(config.description),
-        };}
+        };
+      }
     },
   });
   encoder.configure({codec, width, height, bitrate: 12 * width * height});
@@ -135,8 +136,9 @@ export async function writePatternVideo(page, path, options = {}) {
 
 async function packetsOf(track) {
   const packets = [];
-  if (track)
-    {for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);}
+  if (track) {
+    for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
+  }
   return packets;
 }
 
@@ -161,28 +163,40 @@ export async function describeVideo(path) {
 }
 
 /** Runs in the page. */
-async function showFrame({base64, sec}) {
-  const video = document.createElement('video');
-  const next = name =>
-    new Promise((resolve, reject) =>
-      Object.assign(video, {[name]: resolve, onerror: () => reject(video.error.message)}),
-    );
+async function showFrame({base64, sec, frameSec}) {
+  const video = document.body.appendChild(document.createElement('video'));
   video.src = `data:video/mp4;base64,${base64}`;
-  // The events can fire before their frame is ready to be drawn.
-  const shown = () => new Promise(resolve => video.requestVideoFrameCallback(resolve));
-  await Promise.all([next('onloadeddata'), shown()]);
   video.currentTime = sec;
-  await Promise.all([next('onseeked'), shown()]);
+  // The element's events can fire before their frame is ready to be drawn, so the frame is asked.
+  function isShown() {
+    if (video.error) throw new Error(video.error.message);
+    if (video.readyState < video.HAVE_CURRENT_DATA || video.seeking) return false;
+    try {
+      const frame = new VideoFrame(video);
+      frame.close();
+      return Math.abs(frame.timestamp / 1e6 - frameSec) < 0.001;
+    } catch {
+      return false;
+    }
+  }
+  while (!isShown()) await new Promise(resolve => setTimeout(resolve, 10));
+
   const canvas = Object.assign(document.createElement('canvas'), {
     width: video.videoWidth,
     height: video.videoHeight,
   });
   canvas.getContext('2d', {willReadFrequently: true}).drawImage(video, 0, 0);
+  video.remove();
   return canvas.toDataURL().split(',')[1];
 }
 
 /** The picture that a player shows at `sec`. */
 export async function playedFrame(page, path, sec) {
-  const png = await page.evaluate(showFrame, {base64: await readFile(path, 'base64'), sec});
+  const frameSec = (await describeVideo(path)).times.findLast(time => time <= 1e4 * sec) / 1e4;
+  const png = await page.evaluate(showFrame, {
+    base64: await readFile(path, 'base64'),
+    sec,
+    frameSec,
+  });
   return readPicture(Buffer.from(png, 'base64'));
 }

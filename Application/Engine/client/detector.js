@@ -7,4 +7,6 @@ export const createDetector = client => ({
   scanPhoto: (uri, params, options) => client.run('scanPhoto', {...params, uri}, options),
   scanVideo: (uri, params, options) => client.run('scanVideo', {...params, uri}, options),
   followBox: (uri, params, options) => client.run('followBox', {...params, uri}, options),
+  watchRoad: (uri, params, options) => client.run('watchRoad', {...params, uri}, options),
+  findTargets: (uri, params, options) => client.run('findTargets', {...params, uri}, options),
 });
