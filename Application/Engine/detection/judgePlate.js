@@ -1,6 +1,6 @@
 // Tells plates from the other text of a street: signs, badges, adverts and a dashcam's own stamp.
 import {area, shareInside} from '../geometry.js';
-import {spellInLayout} from './latinLayouts.js';
+import {fitsLayout} from './latinLayouts.js';
 import {isChinesePlate, plateKey} from './plateGrammar.js';
 
 const STAMP_OR_ADDRESS =
@@ -46,6 +46,6 @@ export function judgePlate(plate, {onVehicle}) {
   }
   // A close-up shows too little of the vehicle to recognise it, so the plate has to speak for itself.
   if (!isNumber || !hasLightGround(plate) || !/[A-Z]/.test(text)) return 'other';
-  if (spellInLayout(plateKey(text))) return textScore > 0.25 ? 'plate' : 'unreadable';
+  if (fitsLayout(plateKey(text))) return textScore > 0.25 ? 'plate' : 'unreadable';
   return text.length <= 8 && textScore > 0.5 ? 'unreadable' : 'other';
 }

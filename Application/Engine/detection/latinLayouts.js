@@ -1,7 +1,7 @@
 // Any mix of letters and digits can be a plate somewhere, but most follow a national layout. That
 // settles B against 8, O against 0, and whether an emblem between two groups is a character.
 
-/** L is a letter and D a digit. Where two fit a text, the earlier one spells it. */
+/** L is a letter and D a digit. */
 const LAYOUTS = [
   'LLLDDDD', // Brazil, Greece, Taiwan, much of the United States
   'LLLDDD', // Australia, Finland, Hungary, Sweden
@@ -43,16 +43,19 @@ const spellAs = (key, layout) =>
 
 const lettersGuessed = text => text.replace(/[^OI]/g, '').length;
 
-/** How a `plateKey` is spelt in the layout that fits it best, or undefined if none does. */
-export const spellInLayout = key =>
-  LAYOUTS.filter(({pattern}) => pattern.test(key))
-    .map(({layout}) => spellAs(key, layout))
-    .sort((a, b) => lettersGuessed(a) - lettersGuessed(b))[0];
+/** Whether a `plateKey` follows a national layout. */
+export const fitsLayout = key => LAYOUTS.some(({pattern}) => pattern.test(key));
 
-/** A Latin `plateKey` with its O and I put back. */
-export function spellLatin(key) {
-  if (!/[A-Z]/.test(key)) return key;
+/** A Latin `plateKey` with its O and I put back. What the reader has `seen` decides between layouts. */
+export function spellLatin(key, seen = []) {
+  const spellings = LAYOUTS.filter(({pattern}) => pattern.test(key))
+    .map(({layout}) => spellAs(key, layout))
+    .sort((a, b) => lettersGuessed(a) - lettersGuessed(b));
+  const amongLetters = key.replace(/[A-Z][01]+(?=[A-Z])/g, run =>
+    spellAs(run, 'L'.repeat(run.length)),
+  );
   return (
-    spellInLayout(key) ?? key.replace(/([A-Z])([01]+)(?=[A-Z])/g, all => spellAs(all, 'LLLLLLLLLL'))
+    seen.find(text => spellings.includes(text)) ??
+    (/[A-Z]/.test(key) ? (spellings[0] ?? amongLetters) : key)
   );
 }

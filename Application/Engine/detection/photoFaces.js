@@ -32,8 +32,8 @@ function surveysOf(source) {
   ];
 }
 
-async function nominate(source, persons, each) {
-  const found = await each(surveysOf(source), async survey => {
+async function nominate(source, surveys, persons, each) {
+  const found = await each(surveys, async survey => {
     const faces = await findFaces(source, {...survey, minScore: NOMINEE_SCORES[survey.model]});
     return faces
       .filter(({box}) => !isCutOff(box, survey, source))
@@ -46,9 +46,12 @@ async function nominate(source, persons, each) {
   }));
 }
 
-/** The faces of a photo whose persons are known. `each` maps a list on the worker pool. */
-export async function photoFaces(source, persons, each) {
-  const nominees = await nominate(source, persons, each);
+/**
+ * The faces that the surveys, [{region, scale, model}], and close-ups of their doubtful finds show.
+ * Each `score` is the chance of a face. `each(items, step)` maps a list and flattens the results.
+ */
+export async function facesBySurveys(source, surveys, persons, each, maxCloseUps = MAX_CLOSE_UPS) {
+  const nominees = await nominate(source, surveys, persons, each);
   const clearCount = nominees.filter(({score}) => score >= CLEAR_SCORE).length;
   const chanceOf = nominee =>
     Math.max(
@@ -64,7 +67,7 @@ export async function photoFaces(source, persons, each) {
         (nominee.model === 'blazeFace' || passes({...nominee, closeUp: CLEAR_SCORE - 0.01})),
     )
     .sort((a, b) => chanceOf(b) - chanceOf(a))
-    .slice(0, MAX_CLOSE_UPS);
+    .slice(0, maxCloseUps);
   const examined = await each(doubtful, async nominee => {
     const face = await confirmFace(source, nominee.box, {minScore: CLOSE_UP_BACKGROUND});
     return face ? {...blend([nominee, face]), closeUp: face.score} : [];
@@ -82,3 +85,6 @@ export async function photoFaces(source, persons, each) {
     ([best]) => best,
   );
 }
+
+export const photoFaces = (source, persons, each) =>
+  facesBySurveys(source, surveysOf(source), persons, each);

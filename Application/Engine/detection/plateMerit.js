@@ -1,4 +1,4 @@
-import {spellInLayout} from './latinLayouts.js';
+import {fitsLayout} from './latinLayouts.js';
 import {isChinesePlate, plateKey} from './plateGrammar.js';
 
 const USUAL_LENGTH = 7;
@@ -7,5 +7,5 @@ const USUAL_LENGTH = 7;
 export function plateMerit({text, textScore}) {
   if (isChinesePlate(text)) return Math.sqrt(textScore);
   const wholeness = 0.45 ** Math.max(0, USUAL_LENGTH - text.length);
-  return Math.sqrt(textScore) * wholeness * (spellInLayout(plateKey(text)) ? 0.45 : 0.25);
+  return Math.sqrt(textScore) * wholeness * (fitsLayout(plateKey(text)) ? 0.45 : 0.25);
 }

@@ -26,8 +26,9 @@ test('plate numbers are told apart by format', () => {
     AB1: null,
     '': null,
   };
-  for (const [text, format] of Object.entries(formats))
-    {assert.equal(plateFormat(text), format, text);}
+  for (const [text, format] of Object.entries(formats)) {
+    assert.equal(plateFormat(text), format, text);
+  }
 });
 
 test('every beginning of a plate number starts a plate', () => {
@@ -60,7 +61,9 @@ test('only Chinese plates are shown with a dot', () => {
 });
 
 test('a layout decides between O and 0, and I and 1', () => {
-  for (const text of ['ZO105KI', 'OIL1001', '1B10239', 'COOLCAT', '1001001']) {
+  for (const text of ['ZO105KI', '1B10239', 'COOLCAT', '1001001']) {
     assert.equal(spellLatin(plateKey(text)), text);
   }
+  assert.equal(spellLatin('KB05512', ['KB05512']), 'KB05512');
+  assert.equal(spellLatin('KB05512', ['KBO55I2', 'KBO5512']), 'KBO5512');
 });

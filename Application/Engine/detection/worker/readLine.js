@@ -63,19 +63,19 @@ const colourOf = (image, row) =>
 /** Votes over views of the rows, top first, until it is sure. `first` is what the first view showed. */
 async function readRows(image, rows, first, viewCount) {
   const colour = colourOf(image, rows.at(-1));
-  const raws = [spellFreely(first)];
-  const readings = [spellPlates(first)];
-  let vote = voteReadings(readings, colour);
-  const isPromising = plateCharacters(first) >= 4 && /\d/.test(raws[0]);
+  const spell = steps => ({raw: spellFreely(steps), plates: spellPlates(steps)});
+  const seen = [spell(first)];
+  const [{raw}] = seen;
+  let vote = voteReadings(seen, colour);
+  const isPromising = plateCharacters(first) >= 4 && /\d/.test(raw);
   for (const view of VIEWS.slice(1, isPromising ? viewCount : 1)) {
     const steps = [];
     for (const row of rows) steps.push(...(await look(image, row, view)));
-    raws.push(spellFreely(steps));
-    readings.push(spellPlates(steps));
-    vote = voteReadings(readings, colour);
+    seen.push(spell(steps));
+    vote = voteReadings(seen, colour);
     if (vote.textScore > SURE_SCORE && !lacksProvince(vote.text, colour)) break;
   }
-  return {...vote, colour, raw: raws[0], line: rows.reduce(enclose), rowHeight: rows.at(-1).height};
+  return {...vote, colour, raw, line: rows.reduce(enclose), rowHeight: rows.at(-1).height};
 }
 
 const lacksProvince = (text, colour) => ['blue', 'green'].includes(colour) && !isChinesePlate(text);

@@ -1,5 +1,5 @@
-import {spellInLayout, spellLatin} from '../latinLayouts.js';
-import {isChinesePlate, plateFormat} from '../plateGrammar.js';
+import {fitsLayout, spellLatin} from '../latinLayouts.js';
+import {isChinesePlate, normalisePlate, plateFormat} from '../plateGrammar.js';
 
 // Prior odds against a Latin plate in a national layout.
 const FREE_FORM_ODDS = 0.15;
@@ -13,16 +13,17 @@ function priorOf(key, colour) {
   const format = plateFormat(key);
   if (format !== 'latin') return COLOURS[format] === colour ? CHINESE_COLOUR_ODDS : CHINESE_ODDS;
   const isOddLength = key.length < 6 || key.length > 7;
-  return (spellInLayout(key) ? 1 : FREE_FORM_ODDS) * (isOddLength ? ODD_LENGTH_ODDS : 1);
+  return (fitsLayout(key) ? 1 : FREE_FORM_ODDS) * (isOddLength ? ODD_LENGTH_ODDS : 1);
 }
 
 const withoutProvince = key => (isChinesePlate(key) ? key.slice(1) : key);
 
 /**
- * The plate number that several readings of one plate agree on, as {text, textScore}. A
- * reading maps each `plateKey` to its probability.
+ * The plate number that several views of one plate agree on, as {text, textScore}. A
+ * view is {raw, plates}, from `spellFreely` and `spellPlates`.
  */
-export function voteReadings(readings, colour) {
+export function voteReadings(views, colour) {
+  const readings = views.map(view => view.plates);
   // A mean of square roots favours a text that every view allows over one that a single view is sure of.
   const supportFor = accepts =>
     (readings.reduce((sum, reading) => sum + Math.sqrt(accepts(reading)), 0) / readings.length) **
@@ -43,6 +44,11 @@ export function voteReadings(readings, colour) {
       0,
     ),
   );
-  const text = isChinesePlate(key) ? key : spellLatin(key);
+  const text = isChinesePlate(key)
+    ? key
+    : spellLatin(
+        key,
+        views.map(({raw}) => normalisePlate(raw)),
+      );
   return {text, textScore: Math.min(serialSupport, lead)};
 }
