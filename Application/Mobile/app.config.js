@@ -15,6 +15,8 @@ module.exports = {
   locales: {en: './locales/en/system.json', 'zh-Hans': './locales/zh/system.json'},
   ios: {
     bundleIdentifier: ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    deploymentTarget: '17.0',
     config: {usesNonExemptEncryption: false},
     infoPlist: {
       ...texts,
@@ -30,13 +32,21 @@ module.exports = {
       'android.permission.ACCESS_COARSE_LOCATION',
       'android.permission.ACCESS_FINE_LOCATION',
     ],
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
-      'android.permission.ACTIVITY_RECOGNITION',
-      'android.permission.WRITE_SETTINGS',
-    ],
+      'ACCESS_WIFI_STATE',
+      'ACTIVITY_RECOGNITION',
+      'MODIFY_AUDIO_SETTINGS',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+      'SYSTEM_ALERT_WINDOW',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+      'WRITE_SETTINGS',
+    ].map(name => `android.permission.${name}`),
   },
   plugins: [
-    ['expo-build-properties', {ios: {deploymentTarget: '17.0'}, android: {minSdkVersion: 29}}],
+    ['expo-build-properties', {android: {minSdkVersion: 29}}],
     [
       'expo-splash-screen',
       {image: './assets/splash.png', imageWidth: 180, backgroundColor: GROUND},
@@ -64,5 +74,6 @@ module.exports = {
     './plugins/withMapApps',
     './plugins/withPages',
     './plugins/withRecorder',
+    './plugins/withSharing',
   ],
 };

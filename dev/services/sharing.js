@@ -2,7 +2,9 @@ import {noteEvent} from '../controls';
 import {download} from './download';
 
 export const sharing = {
-  share: uri => download('shared', uri),
+  async share(...uris) {
+    for (const uri of uris) await download('shared', uri);
+  },
 
   async copyText(text) {
     noteEvent('copied', text);

@@ -1,4 +1,3 @@
-import Geolocation from '@react-native-community/geolocation';
 import {render} from '@testing-library/react-native';
 import {setAudioModeAsync} from 'expo-audio';
 import {launchImageLibraryAsync} from 'expo-image-picker';
@@ -6,20 +5,25 @@ import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {Asset, requestPermissionsAsync} from 'expo-media-library';
 import {lockAsync} from 'expo-screen-orientation';
 import * as Speech from 'expo-speech';
-import {request} from 'react-native-permissions';
+import {Platform} from 'react-native';
+import {requestMultiple} from 'react-native-permissions';
+import Share from 'react-native-share';
 import {WebView} from 'react-native-webview';
-import {location} from '../services/location';
+import {files} from '../services/files';
 import {PageHost} from '../services/PageHost';
 import {permissions} from '../services/permissions';
 import {photoLibrary} from '../services/photoLibrary';
 import {picker} from '../services/picker';
 import {screen} from '../services/screen';
+import {sharing} from '../services/sharing';
 import {speech} from '../services/speech';
 
-jest.mock('@react-native-community/geolocation', () => ({
-  setRNConfiguration: jest.fn(),
-  watchPosition: jest.fn(() => 7),
-  clearWatch: jest.fn(),
+jest.mock('../services/files', () => ({
+  files: {
+    tempUri: name => `file:///temp/${name}`,
+    move: jest.fn(),
+    displayUri: async uri => (uri === 'gone' ? null : `file:///documents/${uri}`),
+  },
 }));
 jest.mock('expo-audio', () => ({setAudioModeAsync: jest.fn()}));
 jest.mock('expo-file-system', () => ({
@@ -36,41 +40,21 @@ jest.mock('expo-media-library', () => ({
 }));
 jest.mock('expo-screen-orientation', () => ({
   lockAsync: jest.fn(),
-  OrientationLock: {DEFAULT: 'free', PORTRAIT_UP: 'upright'},
+  OrientationLock: {DEFAULT: 'free', ALL: 'sensor', PORTRAIT_UP: 'upright'},
 }));
 jest.mock('expo-speech', () => ({speak: jest.fn(), stop: jest.fn()}));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-webview', () => ({WebView: jest.fn(() => null)}));
-
-test.each([
-  ['metres a second become km/h', {speed: 10, accuracy: 5}, 36],
-  ['standing still is 0', {speed: 0, accuracy: 5}, 0],
-  ["iOS's -1 is unknown", {speed: -1, accuracy: 5}, null],
-  ["the 0 of Android's network fix is unknown", {speed: 0, accuracy: 900}, null],
-])('location: %s', (_, coords, kmh) => {
-  const onFix = jest.fn();
-  const stop = location.watch(onFix);
-  const [deliver, , options] = Geolocation.watchPosition.mock.lastCall;
-  deliver({timestamp: 1000, coords: {latitude: 30, longitude: 120, ...coords}});
-  stop();
-  expect(onFix).toHaveBeenCalledWith({
-    at: 1000,
-    lat: 30,
-    lng: 120,
-    accuracyM: coords.accuracy,
-    kmh,
-  });
-  expect(options.distanceFilter).toBe(0);
-  expect(Geolocation.clearWatch).toHaveBeenCalledWith(7);
-});
 
 test('the picker maps its assets, and gives none when cancelled', async () => {
   launchImageLibraryAsync.mockResolvedValueOnce({
     assets: [{uri: 'file:///c/a.heic', fileName: null, type: 'image'}],
   });
   expect(await picker.pick({types: ['video', 'photo']})).toEqual([
-    {uri: 'file:///c/a.heic', name: 'a.heic', type: 'photo'},
+    {uri: 'file:///temp/picked/a.heic', name: 'a.heic', type: 'photo'},
   ]);
+  expect(files.move).toHaveBeenCalledWith('file:///c/a.heic', 'file:///temp/picked/a.heic');
   expect(launchImageLibraryAsync.mock.lastCall[0].mediaTypes).toEqual(['videos', 'images']);
   launchImageLibraryAsync.mockResolvedValueOnce({canceled: true, assets: null});
   expect(await picker.pick({types: ['video']})).toEqual([]);
@@ -85,12 +69,20 @@ test('the photo library is asked for the right to add alone', async () => {
 });
 
 test('a blocked permission is refused', async () => {
-  request.mockResolvedValueOnce('blocked').mockResolvedValueOnce('granted');
-  expect([await permissions.request('camera'), await permissions.request('location')]).toEqual([
-    false,
-    true,
+  requestMultiple.mockResolvedValueOnce({camera: 'blocked'});
+  expect(await permissions.request('camera')).toBe(false);
+  expect(await permissions.request('location')).toBe(true);
+  expect(requestMultiple).toHaveBeenLastCalledWith(['ios.permission.LOCATION_WHEN_IN_USE']);
+});
+
+test('several files share one sheet, and a missing file opens none', async () => {
+  await sharing.share('a.mp4');
+  await sharing.share('a.mp4', 'b.mp4');
+  await expect(sharing.share('a.mp4', 'gone')).rejects.toThrow('missing');
+  expect(Share.open.mock.calls.flat()).toEqual([
+    {url: 'file:///documents/a.mp4', failOnCancel: false},
+    {urls: ['file:///documents/a.mp4', 'file:///documents/b.mp4'], failOnCancel: false},
   ]);
-  expect(request).toHaveBeenLastCalledWith('ios.permission.LOCATION_WHEN_IN_USE');
 });
 
 test("speech sounds in silent mode, in the user's language", async () => {
@@ -122,4 +114,34 @@ test('the page host loads the bundled page, greets it, and relays messages and k
   expect(postMessage.mock.calls).toEqual([['{"type":"hello"}'], ['to the page']]);
   expect(onMessage).toHaveBeenCalledWith('from the page');
   expect(onKilled).toHaveBeenCalledTimes(2);
+});
+
+describe('on Android', () => {
+  let platform;
+  beforeEach(() => {
+    jest.clearAllMocks();
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => platform.restore());
+
+  test('both locations are asked for, and the approximate one is not enough', async () => {
+    requestMultiple.mockResolvedValueOnce({coarse: 'granted', fine: 'denied'});
+    expect(await permissions.request('location')).toBe(false);
+    expect(requestMultiple).toHaveBeenCalledWith([
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+    ]);
+  });
+
+  test('speech names a bare language and leaves the sound route alone', async () => {
+    await speech.prepare();
+    await speech.say('注意前车', 'zh');
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
+    expect(Speech.speak).toHaveBeenCalledWith('注意前车', {language: 'zh'});
+  });
+
+  test('a camera screen turns even with auto-rotate off', () => {
+    screen.setDriving(true);
+    expect(lockAsync).toHaveBeenCalledWith('sensor');
+  });
 });

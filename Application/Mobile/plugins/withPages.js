@@ -1,15 +1,18 @@
-const {cpSync, existsSync, rmSync} = require('node:fs');
+const {execSync} = require('node:child_process');
+const {cpSync, rmSync} = require('node:fs');
 const {dirname, join} = require('node:path');
 const {IOSConfig, withDangerousMod, withXcodeProject} = require('expo/config-plugins');
 
 const PAGES = ['engine', 'map'];
+// Expo runs plugins in development mode, which the pages' bundler must not inherit.
+const BUILD_ENV = {...process.env, NODE_ENV: 'production'};
 
 function copyPages(folder) {
   rmSync(folder, {recursive: true, force: true});
   for (const page of PAGES) {
-    const built = join(dirname(require.resolve(`@kerbsight/${page}/package.json`)), 'dist', page);
-    if (!existsSync(built)) throw new Error(`The ${page} page is not built. Run "npm run build".`);
-    cpSync(built, join(folder, page), {recursive: true, dereference: true});
+    const cwd = dirname(require.resolve(`@kerbsight/${page}/package.json`));
+    execSync('npm run -s build', {cwd, stdio: 'inherit', env: BUILD_ENV});
+    cpSync(join(cwd, 'dist', page), join(folder, page), {recursive: true, dereference: true});
   }
 }
 
@@ -40,5 +43,5 @@ const withIosPages = config =>
     return mod;
   });
 
-/** Bundles the built engine and map pages, where services/PageHost.js loads them from. */
+/** Builds the engine and map pages and bundles them where services/PageHost.js loads them from. */
 module.exports = config => withIosPages(withAndroidPages(config));

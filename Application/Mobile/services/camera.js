@@ -1,5 +1,5 @@
 import {CameraView} from 'expo-camera';
-import {useImperativeHandle, useRef} from 'react';
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {files} from './files';
 
 const SEGMENT_SEC = 180;
@@ -12,6 +12,9 @@ const SMALL_PICTURE = '640x480';
  */
 function View({ref, mode, small, quality, bitrate, muted, onReady, onError, style}) {
   const view = useRef(null);
+  // On Android a camera view that leaves unbinds every camera, so its successor comes a commit later.
+  const [isFree, setIsFree] = useState(false);
+  useEffect(() => setIsFree(true), []);
 
   useImperativeHandle(ref, () => ({
     /** Resolves to a JPEG in the cache, which the caller moves or removes. */
@@ -28,6 +31,7 @@ function View({ref, mode, small, quality, bitrate, muted, onReady, onError, styl
     stop: () => view.current?.stopRecording(),
   }));
 
+  if (!isFree) return null;
   return (
     <CameraView
       ref={view}
@@ -35,6 +39,8 @@ function View({ref, mode, small, quality, bitrate, muted, onReady, onError, styl
       mute={mode !== 'video' || Boolean(muted)}
       pictureSize={small ? SMALL_PICTURE : undefined}
       animateShutter={!small}
+      // Or an iPhone that lies on its side, with its rotation locked, films sideways.
+      responsiveOrientationWhenOrientationLocked={mode === 'video'}
       videoQuality={quality}
       videoBitrate={bitrate}
       onCameraReady={onReady}

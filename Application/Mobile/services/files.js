@@ -15,6 +15,8 @@ const NEARLY_FULL_BYTES = 50e6;
 // Android's native base64 reader takes its position as a 32-bit integer.
 const LAST_NATIVE_POSITION = 2 ** 31 - 1;
 
+const hasRoom = () => Paths.availableDiskSpace > NEARLY_FULL_BYTES;
+
 /** Runs `write` on a file whose folder exists, and names a full disk as the cause if it is. */
 async function writing(uri, write) {
   try {
@@ -23,7 +25,7 @@ async function writing(uri, write) {
     await write(file);
   } catch (cause) {
     // iOS words its errors in the user's language, so the free space is asked as well.
-    if (!NO_SPACE.test(cause.message) && Paths.availableDiskSpace > NEARLY_FULL_BYTES) throw cause;
+    if (!NO_SPACE.test(cause.message) && hasRoom()) throw cause;
     throw codedError('diskFull', {cause});
   }
 }
@@ -69,11 +71,12 @@ export const files = {
   async list(uri) {
     const folder = folderAt(uri);
     const entries = folder.exists ? folder.list() : [];
-    return entries.map(({name, size, lastModified}) => ({
-      name,
-      uri: `${uri}/${name}`,
-      size,
-      modifiedAt: lastModified,
+    return entries.map(entry => ({
+      name: entry.name,
+      uri: `${uri}/${entry.name}`,
+      // Asking a folder's size walks all of it, while JavaScript waits.
+      size: entry instanceof Directory ? 0 : entry.size,
+      modifiedAt: entry.lastModified,
     }));
   },
 
@@ -87,8 +90,9 @@ export const files = {
         })
       : fromByteArray(await readBytes(uri, start, end)),
 
+  // On a full iPhone, the native append raises an exception that Swift cannot catch.
   writeRange: (uri, position, base64) =>
-    position > 0 && position === fileAt(uri).size
+    position > 0 && position === fileAt(uri).size && hasRoom()
       ? writing(uri, file => file.write(base64, {encoding: 'base64', append: true}))
       : writeBytes(uri, position, toByteArray(base64)),
 

@@ -1,19 +1,22 @@
 import {Linking, Platform} from 'react-native';
-import {check, PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {checkMultiple, PERMISSIONS, requestMultiple, RESULTS} from 'react-native-permissions';
 
 const {IOS, ANDROID} = PERMISSIONS;
-const NAMES = Platform.select({
-  ios: {camera: IOS.CAMERA, microphone: IOS.MICROPHONE, location: IOS.LOCATION_WHEN_IN_USE},
+const NAMES = {
+  ios: {camera: [IOS.CAMERA], microphone: [IOS.MICROPHONE], location: [IOS.LOCATION_WHEN_IN_USE]},
   android: {
-    camera: ANDROID.CAMERA,
-    microphone: ANDROID.RECORD_AUDIO,
-    location: ANDROID.ACCESS_FINE_LOCATION,
+    camera: [ANDROID.CAMERA],
+    microphone: [ANDROID.RECORD_AUDIO],
+    // Android 12 ignores a request for the precise location alone.
+    location: [ANDROID.ACCESS_COARSE_LOCATION, ANDROID.ACCESS_FINE_LOCATION],
   },
-});
+};
+
+const areGranted = results => Object.values(results).every(result => result === RESULTS.GRANTED);
 
 export const permissions = {
-  isGranted: async name => (await check(NAMES[name])) === RESULTS.GRANTED,
+  isGranted: name => checkMultiple(NAMES[Platform.OS][name]).then(areGranted),
   /** Prompts if the system still allows it, and resolves to whether the permission is held. */
-  request: async name => (await request(NAMES[name])) === RESULTS.GRANTED,
+  request: name => requestMultiple(NAMES[Platform.OS][name]).then(areGranted),
   openSettings: () => Linking.openSettings(),
 };

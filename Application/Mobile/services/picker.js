@@ -1,9 +1,18 @@
 import {launchImageLibraryAsync} from 'expo-image-picker';
+import {files} from './files';
 
 const MEDIA_TYPES = {video: 'videos', photo: 'images'};
 
+/** The library never removes its copies, so they move to the folder that each launch empties. */
+async function takeOver(asset) {
+  const copyName = asset.uri.split('/').pop();
+  const uri = files.tempUri(`picked/${copyName}`);
+  await files.move(asset.uri, uri);
+  return {uri, name: asset.fileName ?? copyName, type: asset.type === 'video' ? 'video' : 'photo'};
+}
+
 export const picker = {
-  /** Resolves to copies in the cache, as [{uri, name, type}]; to [] if the user cancels. */
+  /** Resolves to temporary copies, as [{uri, name, type}]; to [] if the user cancels. */
   async pick({types, multiple = false}) {
     const {assets} = await launchImageLibraryAsync({
       mediaTypes: types.map(type => MEDIA_TYPES[type]),
@@ -12,10 +21,6 @@ export const picker = {
       shouldDownloadFromNetwork: true,
       quality: 1,
     });
-    return (assets ?? []).map(({uri, fileName, type}) => ({
-      uri,
-      name: fileName ?? uri.split('/').pop(),
-      type: type === 'video' ? 'video' : 'photo',
-    }));
+    return Promise.all((assets ?? []).map(takeOver));
   },
 };

@@ -25,7 +25,9 @@ export const screen = {
   setDriving(driving) {
     endDriving?.();
     endDriving = driving ? keepAwake() : null;
-    lockAsync(driving ? OrientationLock.DEFAULT : OrientationLock.PORTRAIT_UP);
+    // Android films the way the screen is turned, and only ALL turns it with auto-rotate off.
+    const turning = Platform.OS === 'android' ? OrientationLock.ALL : OrientationLock.DEFAULT;
+    lockAsync(driving ? turning : OrientationLock.PORTRAIT_UP);
   },
 
   async setDimmed(dimmed) {

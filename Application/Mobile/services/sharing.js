@@ -1,9 +1,15 @@
 import {setStringAsync} from 'expo-clipboard';
-import {shareAsync} from 'expo-sharing';
+import Share from 'react-native-share';
 import {files} from './files';
 
 export const sharing = {
-  /** Opens the share sheet with one file. Its extension gives its type. */
-  share: async uri => shareAsync(await files.displayUri(uri)),
+  /** Opens one share sheet with the files. Their extensions give their types. */
+  async share(...uris) {
+    const urls = await Promise.all(uris.map(files.displayUri));
+    if (urls.includes(null)) throw new Error('A file to share is missing.');
+    // Fewer Android apps accept a list, even a list of one.
+    await Share.open({...(urls.length > 1 ? {urls} : {url: urls[0]}), failOnCancel: false});
+  },
+
   copyText: text => setStringAsync(text),
 };

@@ -19,7 +19,7 @@ async function reviewUnplayable(services, files) {
     cancelTitle: t('videos.unplayable.keep'),
   });
   if (choice === 'delete') await deleteUnplayable(services);
-  if (choice === 'share') for (const {uri} of files) await services.sharing.share(uri);
+  if (choice === 'share') await services.sharing.share(...files.map(({uri}) => uri));
 }
 
 /** What was found when records and files were last compared. */

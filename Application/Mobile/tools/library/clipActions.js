@@ -39,23 +39,26 @@ export const setProtected = (chosen, isKept) =>
     notify(t(isKept ? 'videos.nowProtected' : 'videos.nowUnprotected'));
   });
 
-async function shareClip({files, remuxer, sharing}, clip) {
+async function fileOfClip({files, remuxer}, clip) {
   const {fileUri} = recordings.get(clip.recordingId);
-  if (isWhole(clip)) return sharing.share(fileUri);
+  if (isWhole(clip)) return fileUri;
   // The receiving app may read the cut long after the sheet has closed, so it stays until launch.
   const outputUri = files.tempUri(`${randomUUID()}/kerbsight-clip.mp4`);
   await remuxer.copyToMp4(fileUri, {outputUri, fromSec: clip.startSec, toSec: clip.endSec});
-  return sharing.share(outputUri);
+  return outputUri;
 }
 
-/** Opens the share sheet for each clip in turn. */
-export const shareClips = (services, chosen) =>
-  attempt(async () => {
-    for (const clip of chosen) {
-      const letGo = holdRecording(clip.recordingId);
-      await shareClip(services, clip).finally(letGo);
-    }
+/** Opens one share sheet with all the clips. */
+export async function shareClips(services, chosen) {
+  const holds = chosen.map(clip => holdRecording(clip.recordingId));
+  const isShared = await attempt(async () => {
+    const uris = [];
+    for (const clip of chosen) uris.push(await fileOfClip(services, clip));
+    await services.sharing.share(...uris);
   });
+  holds.forEach(letGo => letGo());
+  return isShared;
+}
 
 function deletionWarning(chosen) {
   const ids = new Set(idsOf(chosen));
