@@ -40,3 +40,11 @@ test('every key that the code names exists', () => {
     named.filter(key => !known.some(other => other === key || other.startsWith(`${key}.`))),
   ).toEqual([]);
 });
+
+test('a count of one stays Chinese on an engine with no plural rules, as Hermes is', () => {
+  delete Intl.PluralRules;
+  require('../tools/translations');
+  const {t} = require('i18next');
+  expect(t('videos.plates.count', {count: 1, lng: 'zh'})).toContain('车牌');
+  expect(t('videos.plates.count', {count: 1, lng: 'en'})).toBe('1 plate');
+});

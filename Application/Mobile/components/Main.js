@@ -15,6 +15,9 @@ const SCREENS = Object.assign(
   ...features.map(feature => feature.screens),
 );
 
+// iOS 26 would take a drag to the right anywhere, on a box or a timeline too, for a swipe back.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 const theme = {
   ...DarkTheme,
   colors: {
@@ -30,7 +33,7 @@ export default function Main() {
   const consented = useSettings(settings => settings.consentedAt !== null);
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {consented ? (
           <Stack.Screen name="Tabs" component={Tabs} />
         ) : (

@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/zh-cn';
 import {getLocales} from 'expo-localization';
 import i18next from 'i18next';
+// Hermes has no plural rules, and without them a Chinese text about one thing comes out in English.
+import 'intl-pluralrules';
 import {initReactI18next} from 'react-i18next';
 import en from '../locales/en';
 import zh from '../locales/zh';

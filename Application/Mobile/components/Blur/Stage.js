@@ -49,6 +49,8 @@ export default function Stage({source, playback, review, onDrawn}) {
         contentHeight={picture.height}
         panEnabled={!holding && !review.drawing}
         disablePanOnInitialZoom
+        // Blocking would cancel the drag of a box on Android.
+        onShouldBlockNativeResponder={() => false}
         visualTouchFeedbackEnabled={false}
         onTransform={({zoomLevel}) => setZoom(zoomLevel)}>
         <View testID="picture" style={picture}>

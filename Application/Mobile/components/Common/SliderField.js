@@ -21,7 +21,7 @@ export default function SliderField({
         </AppText>
       </View>
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

@@ -4,5 +4,7 @@ import {colors} from '../../constants/theme';
 
 export default function Spinner(props) {
   const {t} = useTranslation();
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} {...props} />;
+  return (
+    <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.accent} {...props} />
+  );
 }

@@ -6,7 +6,7 @@ export default function SwitchRow({value, onChange, ...row}) {
   return (
     <Row {...row}>
       <Switch
-        aria-label={row.title}
+        accessibilityLabel={row.title}
         value={value}
         onValueChange={onChange}
         trackColor={{false: colors.border, true: colors.accent}}

@@ -6,8 +6,9 @@ export default function DialogHost() {
   const question = useDialogs(({queue}) => queue[0]);
   if (!question) return null;
   const {title, text, choices, cancelTitle, answer} = question;
+  // The next question reuses the dialog: iOS cannot present a modal while it dismisses another.
   return (
-    <Dialog key={title} title={title} text={text} onClose={() => answer()}>
+    <Dialog title={title} text={text} onClose={() => answer()}>
       {choices.map(({value, ...button}) => (
         <Button key={button.title} variant="secondary" {...button} onPress={() => answer(value)} />
       ))}
