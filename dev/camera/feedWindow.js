@@ -22,7 +22,7 @@ export function aimElsewhere() {
   aims++;
 }
 
-/** Lets a mount steer: `readWindow()` gives {x, y, zoom} for each frame. Returns the way to let go. */
+/** Lets a mount steer: `readWindow(size)` gives {x, y, zoom} for each frame. Returns the way to let go. */
 export function steerFeed(readWindow) {
   mount = readWindow;
   return () => {
@@ -31,7 +31,7 @@ export function steerFeed(readWindow) {
 }
 
 export function applyFeedWindow(ctx, {handheld}) {
-  const {x, y, zoom} = mount?.() ?? (handheld ? AIMS[aims % AIMS.length] : WHOLE);
+  const {x, y, zoom} = mount?.(ctx.canvas) ?? (handheld ? AIMS[aims % AIMS.length] : WHOLE);
   const offset = (centre, side) => -side * Math.min(zoom - 1, Math.max(0, centre * zoom - 0.5));
   ctx.setTransform(zoom, 0, 0, zoom, offset(x, ctx.canvas.width), offset(y, ctx.canvas.height));
 }

@@ -1,1 +1,4 @@
-export {};
+import {requireOptionalNativeModule} from 'expo';
+import {createDockKitGimbal} from '../modules/gimbal/dockKit';
+
+export const gimbal = createDockKitGimbal(requireOptionalNativeModule('KerbsightGimbal'));

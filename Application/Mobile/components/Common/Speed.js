@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space, surface} from '../../constants/theme';
-import AppText from '../Common/AppText';
+import AppText from './AppText';
 
 export default function Speed({fix}) {
   const {t} = useTranslation();
@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
   speed: {
     ...surface,
     alignItems: 'center',
+    justifyContent: 'center',
     minWidth: 108,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
