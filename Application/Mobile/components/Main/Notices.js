@@ -17,5 +17,11 @@ export default function Notices() {
 }
 
 const styles = StyleSheet.create({
-  notice: {borderColor: surface.borderColor, borderRadius: surface.borderRadius, borderWidth: 1},
+  notice: {
+    justifyContent: 'center',
+    minHeight: 0,
+    borderColor: surface.borderColor,
+    borderRadius: surface.borderRadius,
+    borderWidth: 1,
+  },
 });
