@@ -2,18 +2,11 @@ import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {colors} from '../constants/theme';
 import {useSettings} from '../tools/settingsStore';
-import About from './About';
-import DeviceCheck from './DeviceCheck';
-import features from './Main/features';
+import {SCREENS} from './Main/screens';
 import Tabs from './Main/Tabs';
-import Settings from './Settings';
 import Welcome from './Welcome';
 
 const Stack = createNativeStackNavigator();
-const SCREENS = Object.assign(
-  {Settings, DeviceCheck, About},
-  ...features.map(feature => feature.screens),
-);
 
 // iOS 26 would take a drag to the right anywhere, on a box or a timeline too, for a swipe back.
 const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};

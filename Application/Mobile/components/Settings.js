@@ -4,16 +4,16 @@ import ChoiceRow from './Common/ChoiceRow';
 import Row from './Common/Row';
 import Screen from './Common/Screen';
 import Section from './Common/Section';
-import features from './Main/features';
+import RecorderSettings from './Record/RecorderSettings';
+import WarningSettings from './Warning/WarningSettings';
 
 export default function Settings({navigation}) {
   const {t} = useTranslation();
   const language = useSettings(settings => settings.language);
   return (
     <Screen kicker={t('common.appName')} title={t('settings.title')}>
-      {features.map(
-        ({SettingsSection}, index) => SettingsSection && <SettingsSection key={index} />,
-      )}
+      <RecorderSettings />
+      <WarningSettings />
       <Section title={t('settings.general')}>
         <ChoiceRow
           icon="language"

@@ -1,6 +1,12 @@
-import features from '../components/Main/features';
+import {t} from 'i18next';
+import {startAccount} from './account/startAccount';
+import {settleBlurJobs} from './blur/blurJobs';
+import {startOutbox} from './contribute/outbox';
+import {startLibrary} from './library/startLibrary';
 import {clips, recordings, results} from './libraryStore';
+import {removeStrayPictures} from './live/pollPictures';
 import {watchNetwork} from './networkStore';
+import {notify} from './notify';
 import {loadPersistedStores} from './persistedStore';
 import {followLanguage} from './translations';
 
@@ -13,10 +19,10 @@ export async function startApp(services) {
     ...[recordings, clips, results].map(table => table.load()),
   ]);
   services.screen.setDriving(false);
-  const stops = [
-    followLanguage(),
-    watchNetwork(services),
-    ...features.map(feature => feature.start?.(services)),
-  ];
+  const stops = [followLanguage, watchNetwork, startLibrary, startOutbox, startAccount].map(start =>
+    start(services),
+  );
+  removeStrayPictures(services);
+  settleBlurJobs().then(cutShort => cutShort > 0 && notify(t('blur.interrupted'), 'warning'));
   return () => stops.forEach(stop => stop?.());
 }

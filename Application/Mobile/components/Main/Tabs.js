@@ -5,10 +5,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../constants/theme';
 import Icon from '../Common/Icon';
 import Home from '../Home';
-import features from './features';
+import Me from '../Me';
+import Parking from '../Parking';
+import Videos from '../Videos';
 
 const Tab = createBottomTabNavigator();
-const TABS = Object.assign({Home}, ...features.map(feature => feature.tabs));
+const TABS = {Home, Videos, Parking, Me};
 const ICONS = {Home: 'house', Videos: 'film', Parking: 'square-parking', Me: 'user'};
 const BAR_HEIGHT = 58;
 
