@@ -11,7 +11,7 @@ export const MASK = {x: 0.15, y: 0.15, w: 0.2, h: 0.2};
 const SIDE = 40;
 const MAX_MEAN_LEVELS = 4;
 const PRIVATE_BYTES =
-  /Exif\0|ns\.adobe\.com|hdrgm|MPF\0[IM]{2}|com\.(apple|android)\.|\xa9xyz|loci\0/;
+  /Exif\0|ns\.adobe\.com|hdrgm|MPF\0[IM]{2}|com\.(apple|android)\.|\xa9xyz\0|loci\0/;
 const PLAIN_TAGS = ['major_brand', 'minor_version', 'compatible_brands'];
 
 const run = async (program, args) =>
