@@ -8,7 +8,7 @@ export const chip = (page, name) => page.getByRole('radio', {name, exact: true})
 /** Imports a simulated drive and opens it. */
 export async function openDrive(page, phone, drive) {
   await importVideos(page, phone, await driveVideo(drive));
-  await videoRows(page).first().click(SLOW);
+  await videoRows(page).filter({hasText: drive.scenario}).first().click(SLOW);
 }
 
 export const usesSpent = page =>
