@@ -1,8 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {t} from 'i18next';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
+import {notify} from './notify';
 
 const stores = [];
+
+// After a failure the state in memory stands, and its next change stores all of it.
+const storage = createJSONStorage(() => ({
+  ...AsyncStorage,
+  setItem: (key, text) =>
+    AsyncStorage.setItem(key, text).catch(() => notify(t('common.notStored'), 'warning')),
+}));
 
 /**
  * A small zustand store kept under one AsyncStorage key. `options` are those of zustand's
@@ -13,7 +22,7 @@ export function createPersistedStore(name, initial, options) {
     persist(() => initial, {
       name,
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage,
       skipHydration: true,
       ...options,
     }),

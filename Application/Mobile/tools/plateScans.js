@@ -1,32 +1,41 @@
-import {detailsFolder, holdRecording, recordings} from './libraryStore';
+import {boxAt} from '@kerbsight/engine/tracking/trackBoxes.js';
+import {randomUUID} from 'expo-crypto';
+import {detailsFile} from './library/detailsFile';
+import {holdRecording, recordings} from './libraryStore';
 
-const FORMAT_VERSION = 1;
-
-const scanUri = recordingId => `${detailsFolder(recordingId)}/plates.json`;
+const scanFile = detailsFile('plates.json', 1);
 
 /** A recording's stored plate scan, or null if it has none that can be read. */
-export async function loadPlateScan({files}, recordingId) {
-  try {
-    const {formatVersion, ...scan} = JSON.parse(await files.readText(scanUri(recordingId)));
-    return formatVersion === FORMAT_VERSION ? scan : null;
-  } catch {
-    return null;
-  }
-}
+export const loadPlateScan = scanFile.load;
 
-function listPlates(recordingId, scan) {
-  const plates = [...new Set(scan.tracks.map(track => track.text).filter(Boolean))];
+/** One record for each plate that was read, at the frame where it is best seen. */
+const detectionsOf = ({tracks}, clipId) =>
+  tracks
+    .filter(track => track.text)
+    .map(track => {
+      const frameSec = track.bestSec ?? track.samples[0].sec;
+      return {
+        id: randomUUID(),
+        clipId,
+        plateText: track.text,
+        confidence: track.corrected ? 1 : track.confidence,
+        frameSec,
+        box: boxAt(track, frameSec),
+      };
+    });
+
+function listPlates(recordingId, {detections}) {
+  const plates = [...new Set(detections.map(({plateText}) => plateText))];
   return recordings.update(recordingId, {plates, plateCount: plates.length});
 }
 
 /** Stores a scan, and puts its plate numbers on the recording for the list and its search. */
-export async function savePlateScan({files}, recordingId, scan) {
+export async function savePlateScan(services, recordingId, scan) {
   if (!recordings.get(recordingId)) return;
-  await files.writeText(
-    scanUri(recordingId),
-    JSON.stringify({formatVersion: FORMAT_VERSION, ...scan}),
-  );
-  await listPlates(recordingId, scan);
+  // They belong to the recording's whole clip, which shares its id.
+  const stored = {...scan, detections: detectionsOf(scan, recordingId)};
+  await scanFile.save(services, recordingId, stored);
+  await listPlates(recordingId, stored);
 }
 
 /** The recording's plate scan, made now if it has none. */

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
+import {createTurns} from './turns';
+import {versionedJson} from './versionedJson';
 
-const FORMAT_VERSION = 1;
+const format = versionedJson(1);
 
 /**
  * Local records of one kind, each under its own key (`kind:id`), so that one damaged record costs
@@ -11,29 +13,11 @@ const FORMAT_VERSION = 1;
 export function createRecordTable(kind, isValid) {
   const use = create(() => ({byId: {}, unreadable: []}));
   const prefix = `${kind}:`;
-  let lastWrite = Promise.resolve();
-
-  // Writes take turns, so that two updates of one record cannot undo each other.
-  function inTurn(work) {
-    const done = lastWrite.then(work);
-    lastWrite = done.catch(() => {});
-    return done;
-  }
-
-  function parse(text) {
-    try {
-      const {formatVersion, ...record} = JSON.parse(text);
-      return formatVersion === FORMAT_VERSION && isValid(record) ? record : null;
-    } catch {
-      return null;
-    }
-  }
+  // Loads and writes take turns, so that none can undo another.
+  const inTurn = createTurns();
 
   async function write(record) {
-    await AsyncStorage.setItem(
-      prefix + record.id,
-      JSON.stringify({formatVersion: FORMAT_VERSION, ...record}),
-    );
+    await AsyncStorage.setItem(prefix + record.id, format.stringify(record));
     use.setState(({byId}) => ({byId: {...byId, [record.id]: record}}));
     return record;
   }
@@ -45,18 +29,19 @@ export function createRecordTable(kind, isValid) {
     get,
     all: () => Object.values(use.getState().byId),
 
-    async load() {
-      const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
-      const byId = {};
-      const unreadable = [];
-      for (const [key, text] of await AsyncStorage.multiGet(keys)) {
-        const id = key.slice(prefix.length);
-        const record = parse(text);
-        if (record?.id === id) byId[id] = record;
-        else unreadable.push(id);
-      }
-      use.setState({byId, unreadable});
-    },
+    load: () =>
+      inTurn(async () => {
+        const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
+        const byId = {};
+        const unreadable = [];
+        for (const [key, text] of await AsyncStorage.multiGet(keys)) {
+          const id = key.slice(prefix.length);
+          const record = format.parse(text);
+          if (record?.id === id && isValid(record)) byId[id] = record;
+          else unreadable.push(id);
+        }
+        use.setState({byId, unreadable});
+      }),
 
     put: record => inTurn(() => write(record)),
 

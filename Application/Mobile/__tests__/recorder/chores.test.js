@@ -6,7 +6,7 @@ let stop;
 
 const cancelled = Object.assign(new Error('Cancelled.'), {code: 'cancelled'});
 const services = {
-  files: {readText: async () => '', writeText: async () => {}},
+  files: {readText: async () => '', writeText: jest.fn()},
   detector: {
     scanVideo: (uri, _params, {signal, background}) =>
       new Promise((resolve, reject) => {
@@ -49,10 +49,21 @@ afterEach(async () => {
 test('scans one recording at a time, newest first, in the background', async () => {
   expect(scans).toMatchObject([{uri: 'new', background: true}]);
   expect(isHeld('new')).toBe(true);
-  scans[0].resolve({tracks: [{text: 'AB12CDE'}, {text: 'AB12CDE'}, {}]});
+  const box = {x: 1, y: 2, w: 30, h: 10};
+  const plate = {text: 'AB12CDE', confidence: 0.9, bestSec: 2, samples: [{sec: 2, box}]};
+  scans[0].resolve({tracks: [plate, plate, {}]});
   expect(await scanned()).toEqual(['new', 'old']);
   expect(recordings.get('new')).toMatchObject({plateCount: 1, plates: ['AB12CDE']});
   expect(recordings.get('old').plateCount).toBeNull();
+  const [detection] = JSON.parse(services.files.writeText.mock.lastCall[1]).detections;
+  expect(detection).toEqual({
+    id: expect.any(String),
+    clipId: 'new',
+    plateText: 'AB12CDE',
+    confidence: 0.9,
+    frameSec: 2,
+    box,
+  });
 });
 
 test('stops for a pause and takes the same recording up again', async () => {

@@ -123,6 +123,17 @@ describe('clean-up', () => {
     },
   );
 
+  test('copies that were exported earlier make room before any recording does', async () => {
+    const phone = await recordingPhone({segmentSec: 60, roomBytes: 400 * BYTES_PER_SEC});
+    const copy = 'temp/exports/1/blurred.mp4';
+    phone.disk.set(copy, {size: 200 * BYTES_PER_SEC});
+    await phone.pass(180);
+    expect(phone.disk.has(copy)).toBe(true);
+    await phone.pass(130);
+    expect(column(phone, 'durationSec')).toEqual([60, 60, 60, 60, 60]);
+    expect(phone.disk.has(copy)).toBe(false);
+  });
+
   test('spares what is protected, imported, flagged or in use, then stops and says so', async () => {
     const phone = await recordingPhone({segmentSec: 60, roomBytes: 280 * BYTES_PER_SEC});
     await phone.pass(245);

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../tools/ServicesContext';
+import {createTurns} from '../../tools/turns';
 import Card from './Card';
 import Screen from './Screen';
 import StateView from './StateView';
@@ -14,17 +15,16 @@ function useRefused(needs) {
   const names = needs.join();
 
   useEffect(() => {
-    let turn = Promise.resolve();
-    const review = isGranted => {
-      // The system shows one prompt at a time, and each prompt sends the app to the back.
-      turn = turn.then(async () => {
+    // The system shows one prompt at a time, and each prompt sends the app to the back.
+    const inTurn = createTurns();
+    const review = isGranted =>
+      inTurn(async () => {
         const missing = [];
         for (const name of names.split(',')) {
           if (!(await isGranted(name))) missing.push(name);
         }
         setRefused(missing);
       });
-    };
     review(permissions.request);
     return lifecycle.watch(active => active && review(permissions.isGranted));
   }, [names, permissions, lifecycle]);

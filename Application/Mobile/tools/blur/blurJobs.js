@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import {randomUUID} from 'expo-crypto';
 import {codedError} from '../codedError';
+import {newExportFolder, removeExports} from '../exportFolder';
 import {withUse} from '../quotaStore';
 import {createRecordTable} from '../recordTable';
 
@@ -26,9 +27,15 @@ export async function settleBlurJobs() {
 
 async function checkRoom({files}, source, {fromSec = 0, toSec = source.durationSec}) {
   const share = source.type === 'video' ? (toSec - fromSec) / source.durationSec : 1;
-  if ((await files.freeBytes()) < COPIES * share * (await files.size(source.uri))) {
-    throw codedError('diskFull');
-  }
+  const neededBytes = COPIES * share * (await files.size(source.uri));
+  if ((await files.freeBytes()) < neededBytes) await removeExports(files);
+  if ((await files.freeBytes()) < neededBytes) throw codedError('diskFull');
+}
+
+/** Gives the function that stores a job's next state. A record that a full disk refuses fails no job. */
+function jobRecorder(fields) {
+  const job = {id: randomUUID(), ...fields, createdAt: new Date().toISOString()};
+  return (status, outputUri = null) => blurJobs.put({...job, status, outputUri}).catch(() => {});
 }
 
 /**
@@ -37,34 +44,24 @@ async function checkRoom({files}, source, {fromSec = 0, toSec = source.durationS
  */
 export async function runBlurJob(services, {source, mode, edit}, options) {
   const {files, media, photoLibrary} = services;
-  const id = randomUUID();
-  const uri = files.tempUri(
-    `${id}/Kerbsight-${dayjs().format('YYYYMMDD-HHmmss')}.${source.outputExtension}`,
-  );
-  const createdAt = new Date().toISOString();
-  await blurJobs.put({
-    id,
-    sourceUri: source.uri,
-    mode,
-    status: 'queued',
-    outputUri: null,
-    strength: edit.strength,
-    createdAt,
-  });
+  const folder = newExportFolder(files);
+  const uri = `${folder}/Kerbsight-${dayjs().format('YYYYMMDD-HHmmss')}.${source.outputExtension}`;
+  const record = jobRecorder({sourceUri: source.uri, mode, strength: edit.strength});
+  await record('queued');
   try {
     if (!(await photoLibrary.requestAccess())) throw codedError('photosRefused');
     await checkRoom(services, source, edit);
     const outputUri = await withUse(async () => {
-      await blurJobs.update(id, {status: 'running'});
+      await record('running');
       await media.exportMasked(source.uri, {...edit, outputUri: uri}, options);
       if (options.signal.aborted) throw codedError('cancelled');
       return photoLibrary.save(uri);
     });
-    await blurJobs.update(id, {status: 'done', outputUri});
+    await record('done', outputUri);
     return uri;
   } catch (error) {
-    await files.remove(files.tempUri(id));
-    await blurJobs.update(id, {status: 'failed'});
+    await files.remove(folder);
+    await record('failed');
     throw error;
   }
 }

@@ -1,8 +1,9 @@
+import {removeExports} from '../exportFolder';
 import {clips, deleteRecordings, isHeld, recordings} from '../libraryStore';
 import {inTurn} from './filing';
 import {endOf, oldestFirst} from './trips';
 
-export const RESERVE_BYTES = 1e9;
+const RESERVE_BYTES = 1e9;
 
 export const totalBytes = videos => videos.reduce((sum, {sizeBytes}) => sum + sizeBytes, 0);
 
@@ -35,11 +36,12 @@ export async function surveyRoom({files}, {capBytes, openBytes = 0}) {
 }
 
 /**
- * Removes the oldest segments until there is room, and resolves to what is left of it. Footage
- * since `keepSince` stays for now, because a saved moment may still claim it.
+ * Removes exported copies and then the oldest segments until there is room, and resolves to what is
+ * left of it. Footage since `keepSince` stays for now, because a saved moment may still claim it.
  */
 export const makeRoom = (services, {keepSince, ...limits}) =>
   inTurn(async () => {
+    if ((await services.files.freeBytes()) <= RESERVE_BYTES) await removeExports(services.files);
     let {spareBytes, loopBytes} = await surveyRoom(services, limits);
     while (spareBytes <= 0) {
       // Asked afresh each time, as the user or a job may have claimed a segment meanwhile.

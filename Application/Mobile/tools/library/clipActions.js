@@ -1,7 +1,7 @@
-import {randomUUID} from 'expo-crypto';
 import {t} from 'i18next';
 import {describeJobError} from '../describeJobError';
 import {confirm} from '../dialogStore';
+import {newExportFolder} from '../exportFolder';
 import {
   clips,
   deleteClips,
@@ -42,8 +42,7 @@ export const setProtected = (chosen, isKept) =>
 async function fileOfClip({files, remuxer}, clip) {
   const {fileUri} = recordings.get(clip.recordingId);
   if (isWhole(clip)) return fileUri;
-  // The receiving app may read the cut long after the sheet has closed, so it stays until launch.
-  const outputUri = files.tempUri(`${randomUUID()}/kerbsight-clip.mp4`);
+  const outputUri = `${newExportFolder(files)}/kerbsight-clip.mp4`;
   await remuxer.copyToMp4(fileUri, {outputUri, fromSec: clip.startSec, toSec: clip.endSec});
   return outputUri;
 }

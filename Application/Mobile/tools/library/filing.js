@@ -1,5 +1,6 @@
 import {addRecording} from '../libraryStore';
 import {createRecordTable} from '../recordTable';
+import {createTurns} from '../turns';
 
 export const VIDEO_FOLDER = 'recordings';
 
@@ -37,14 +38,8 @@ export function readVideoName(name) {
   return {id, startedAt: hour && new Date(`${hour}:${minute}:${second}Z`).toJSON()};
 }
 
-let lastTurn = Promise.resolve();
-
 /** Filing, clean-up and reconciling take turns, so that none sees another's work half done. */
-export function inTurn(work) {
-  const done = lastTurn.then(work);
-  lastTurn = done.catch(() => {});
-  return done;
-}
+export const inTurn = createTurns();
 
 // Less than a second of video: all that a camera leaves when it fails as it starts.
 const FALSE_START_BYTES = 500e3;

@@ -1,25 +1,15 @@
-import {detailsFolder} from '../libraryStore';
+import {detailsFile} from './detailsFile';
 
-const FORMAT_VERSION = 1;
 const MAX_FIX_AGE_SEC = 3;
 
-const trackUri = recordingId => `${detailsFolder(recordingId)}/track.json`;
+const trackFile = detailsFile('track.json', 1);
 
 /** A recording's [{t, kmh, lat, lng}], with `t` in seconds from its start. `kmh` may be null. */
-export async function loadSpeedTrack({files}, recordingId) {
-  try {
-    const {formatVersion, speedTrack} = JSON.parse(await files.readText(trackUri(recordingId)));
-    return formatVersion === FORMAT_VERSION ? speedTrack : [];
-  } catch {
-    return [];
-  }
-}
+export const loadSpeedTrack = async (services, recordingId) =>
+  (await trackFile.load(services, recordingId))?.speedTrack ?? [];
 
-export const saveSpeedTrack = ({files}, recordingId, speedTrack) =>
-  files.writeText(
-    trackUri(recordingId),
-    JSON.stringify({formatVersion: FORMAT_VERSION, speedTrack}),
-  );
+export const saveSpeedTrack = (services, recordingId, speedTrack) =>
+  trackFile.save(services, recordingId, {speedTrack});
 
 /** The point of a track nearest to `sec`, or null if the GPS gave none around then. */
 export function fixAt(speedTrack, sec) {
