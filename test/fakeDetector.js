@@ -1,7 +1,7 @@
 import {EngineError} from '@kerbsight/engine/errors.js';
 
-export const FAKE_PLATE = '浙A12345';
-export const FAKE_SIZE = {width: 1280, height: 720};
+const FAKE_PLATE = '浙A12345';
+const FAKE_SIZE = {width: 1280, height: 720};
 
 const FOUND = {
   vehicles: {id: 'vehicle-1', kind: 'vehicle', box: {x: 480, y: 300, w: 320, h: 260}},

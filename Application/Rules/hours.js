@@ -4,6 +4,8 @@ const WEEK = 7 * DAY;
 /** Hours list the periods in which parking is free. Days run from 1 (Monday) to 7. */
 export const ALWAYS_FREE = [{days: [1, 2, 3, 4, 5, 6, 7], from: '00:00', to: '24:00'}];
 
+export const MAX_PERIODS = 7;
+
 const minutesOf = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 const wrap = minutes => ((minutes % WEEK) + WEEK) % WEEK;
 const minuteOfWeek = date =>

@@ -2,6 +2,7 @@
 // required, tooShort, tooLong, outOfRange or invalid.
 import {z} from 'zod';
 import {countValidCharacters} from './characters.js';
+import {MAX_PERIODS} from './hours.js';
 import {FREE_USES_PER_MONTH} from './quota.js';
 import {TEXT_LIMITS} from './spots.js';
 import {isFilledIn, MIN_CHARACTERS} from './submission.js';
@@ -28,7 +29,7 @@ const periodSchema = z
 export const hoursSchema = z
   .array(periodSchema, wrongType)
   .min(1, 'required')
-  .max(7, 'tooLong')
+  .max(MAX_PERIODS, 'tooLong')
   .nullable();
 
 const spotFields = {

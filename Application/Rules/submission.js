@@ -3,7 +3,7 @@ import {hashDistance} from './photoHash.js';
 
 export const MIN_CHARACTERS = 10;
 export const REWARD_CHARACTERS = 30;
-export const MIN_PHOTOS = 1;
+const MIN_PHOTOS = 1;
 export const REWARD_PHOTOS = 3;
 export const MAX_PHOTOS = 9;
 

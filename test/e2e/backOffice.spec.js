@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import {disableModerator} from '@kerbsight/server/db/moderatorStore.js';
 import {insertSpots} from '../../dev/server/bulkData.js';
 import {seedSamples} from '../../dev/server/seed.js';
 import {TEST_MODERATOR} from '../../dev/server/testLogins.js';
+import {expectAccessible} from '../support/accountFlow.js';
 import {fillSignIn, signInToBackOffice} from '../support/backOffice.js';
 import {expect, test} from '../support/officeFixture.js';
 
@@ -57,11 +57,7 @@ test('a list shows that it loads, recovers from a failure, and turns its pages',
 async function expectFinished(page) {
   await expect(title(page)).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  const {violations} = await new AxeBuilder({page}).analyze();
-  const serious = violations
-    .filter(({impact}) => ['serious', 'critical'].includes(impact))
-    .map(({id, nodes}) => `${id}: ${nodes[0].html}`);
-  expect(serious, page.url()).toEqual([]);
+  await test.step(page.url(), () => expectAccessible(page));
   const overflow = await page.evaluate(() => document.documentElement.scrollWidth - innerWidth);
   expect(overflow, page.url()).toBeLessThanOrEqual(0);
   // A missing translation shows as its key.

@@ -6,7 +6,7 @@ import {test as base} from './fixtures.js';
 export {expect} from './fixtures.js';
 
 /** The `storage` of a phone on which `session` (from `api.signIn()`) is signed in. */
-export const signedInStorage = ({token, user}) => ({
+const signedInStorage = ({token, user}) => ({
   'dev:token': token,
   session: {version: 1, state: {user, signedInAt: new Date().toISOString()}},
 });

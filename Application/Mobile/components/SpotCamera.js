@@ -17,7 +17,6 @@ import StateView from './Common/StateView';
 import Touchable from './Common/Touchable';
 import useAction from './Common/useAction';
 import useDrivingScreen from './Common/useDrivingScreen';
-import useScanPause from './Common/useScanPause';
 import Counter from './Contribute/Counter';
 import PhotoTile from './Contribute/PhotoTile';
 
@@ -25,8 +24,9 @@ const SUBJECTS = ['spaces', 'sign', 'entrance'];
 
 function adviceFor(photos, check) {
   if (photos.length >= MAX_PHOTOS) return {name: 'full', tone: 'neutral'};
-  if (check.duplicatePhotoIds.includes(photos.at(-1)?.id))
-    {return {name: 'duplicate', tone: 'warning'};}
+  if (check.duplicatePhotoIds.includes(photos.at(-1)?.id)) {
+    return {name: 'duplicate', tone: 'warning'};
+  }
   const subject = SUBJECTS[photos.length - check.duplicatePhotoIds.length];
   return {name: subject ?? 'enough', tone: 'neutral'};
 }
@@ -123,7 +123,6 @@ function Viewfinder({draftId}) {
 export default function SpotCamera({route}) {
   const {t} = useTranslation();
   useDrivingScreen();
-  useScanPause();
   return (
     <PermissionGate needs={['camera']} title={t('contribute.photos.take')}>
       <Viewfinder draftId={route.params.draftId} />

@@ -21,14 +21,14 @@ export async function expireSession(services) {
 }
 
 /**
- * Makes one call with axios's `config`, as the signed-in user if there is one, and resolves to the
- * answer's body. An error has `code` (the server's, or offline, timeout, cancelled or noServer)
- * and, from the server, `status`, `fields` and `details`.
+ * Makes one call with axios's `config`, as the signed-in user unless it is `anonymous`, and resolves
+ * to the answer's body. An error has `code` (the server's, or offline, timeout, cancelled or
+ * noServer) and, from the server, `status`, `fields` and `details`.
  */
-export async function callApi(services, config) {
+export async function callApi(services, {anonymous, ...config}) {
   if (!services.http.defaults.baseURL) throw codedError('noServer');
   const {user, signedInAt} = useSession.getState();
-  const token = user && (await services.token.read());
+  const token = user && !anonymous && (await services.token.read());
   const headers = {...config.headers, ...(token && {Authorization: `Bearer ${token}`})};
   const {data} = await services.http
     .request({...DEFAULTS, ...config, headers})

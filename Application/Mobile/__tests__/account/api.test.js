@@ -1,6 +1,8 @@
 import axios from 'axios';
 import {deleteAccount, signIn} from '../../tools/account/accountActions';
+import {refreshAccount} from '../../tools/account/refreshAccount';
 import {callApi, describeApiError} from '../../tools/api';
+import {drafts, startDraft} from '../../tools/contribute/drafts';
 import {closeSession, currentUser, openSession} from '../../tools/sessionStore';
 import {
   createFakeServices,
@@ -105,4 +107,41 @@ test('a deletion whose answer was lost is confirmed by the retry', async () => {
 test('an expired session is not reported as a deleted account', async () => {
   services.routes['GET /me'] = () => refuse(401, 'unauthorized');
   await expect(deleteAccount(services)).resolves.toBe(false);
+});
+
+test('an anonymous call carries no token', async () => {
+  services.routes['GET /x'] = () => ({});
+  await callApi(services, {url: '/x', anonymous: true});
+  expect(services.calls.at(-1).headers.Authorization).toBeUndefined();
+});
+
+describe('a draft, with its unblurred photos,', () => {
+  const unauthorized = () => refuse(401, 'unauthorized');
+  let draft;
+
+  beforeEach(async () => {
+    draft = await startDraft();
+    services.files = {remove: jest.fn()};
+    services.routes['GET /entitlements'] = unauthorized;
+  });
+
+  test('goes when a refresh finds its account deleted', async () => {
+    services.routes['GET /me'] = () => call(unauthorized).catch(() => refuse(404, 'notFound'));
+    await refreshAccount(services);
+    expect(drafts.get(draft.id)).toBeUndefined();
+    expect(services.files.remove).toHaveBeenCalledWith(`spotDrafts/${draft.id}`);
+  });
+
+  test('goes when another call is refused before the deletion answers', async () => {
+    services.routes['GET /me'] = () => ({user: USER});
+    services.routes['DELETE /me'] = () => call(unauthorized).catch(() => {});
+    await deleteAccount(services);
+    expect(drafts.get(draft.id)).toBeUndefined();
+  });
+
+  test('stays when the session has only expired', async () => {
+    services.routes['GET /me'] = unauthorized;
+    await refreshAccount(services);
+    expect([currentUser(), drafts.get(draft.id)]).toEqual([null, draft]);
+  });
 });

@@ -10,7 +10,7 @@ import Touchable from '../Common/Touchable';
 import {trackName} from './trackName';
 import useStill from './useStill';
 
-export const CARD_WIDTH = 104;
+const CARD_WIDTH = 104;
 
 /** The moment at which a track is best seen. */
 export function clearestSec(track) {

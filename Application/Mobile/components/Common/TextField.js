@@ -1,17 +1,10 @@
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput} from 'react-native';
 import {colors, radius, space, surface, target, type} from '../../constants/theme';
-import AppText from './AppText';
+import Field from './Field';
 
-/** A labelled input, with its error or hint beneath and an optional `aside` by the label. */
 export default function TextField({label, aside, hint, error, multiline, style, ...input}) {
   return (
-    <View style={[styles.field, style]}>
-      <View style={styles.head}>
-        <AppText variant="label" style={styles.label}>
-          {label}
-        </AppText>
-        {aside}
-      </View>
+    <Field label={label} aside={aside} hint={hint} error={error} style={style}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -21,22 +14,11 @@ export default function TextField({label, aside, hint, error, multiline, style, 
         style={[styles.input, multiline && styles.tall, error && styles.invalid]}
         {...input}
       />
-      {error || hint ? (
-        <AppText
-          variant="caption"
-          role={error ? 'alert' : undefined}
-          color={error ? colors.danger : undefined}>
-          {error || hint}
-        </AppText>
-      ) : null}
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {gap: 6},
-  head: {alignItems: 'center', flexDirection: 'row', gap: space.sm},
-  label: {flex: 1},
   input: {
     ...surface,
     borderRadius: radius.md,

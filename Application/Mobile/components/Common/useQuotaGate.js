@@ -6,6 +6,7 @@ import {useCallback} from 'react';
 import {confirm} from '../../tools/dialogStore';
 import {formatDate} from '../../tools/format';
 import {canUse} from '../../tools/quotaStore';
+import {visit} from './visit';
 
 /**
  * Gives a function to await before work that costs a use. With none left it offers VIP and waits
@@ -25,10 +26,7 @@ export default function useQuotaGate() {
       cancelTitle: t('common.notNow'),
     });
     if (!wantsVip) return false;
-    await new Promise(resolve => {
-      const stop = navigation.addListener('focus', () => resolve(stop()));
-      navigation.navigate('Vip', {returnOnPurchase: true});
-    });
+    await visit(navigation, 'Vip', {returnOnPurchase: true});
     return canUse();
   }, [navigation]);
 }

@@ -5,6 +5,7 @@ import {refreshAccount} from '../../tools/account/refreshAccount';
 import {ask} from '../../tools/dialogStore';
 import {useServices} from '../../tools/ServicesContext';
 import {currentUser} from '../../tools/sessionStore';
+import {visit} from './visit';
 
 /**
  * Gives a function to await before work that needs an account. Signed out, it shows Sign-in with
@@ -17,10 +18,7 @@ export default function useSignInGate() {
   return useCallback(
     async ({reason, allowBanned} = {}) => {
       if (!currentUser()) {
-        await new Promise(resolve => {
-          const stop = navigation.addListener('focus', () => resolve(stop()));
-          navigation.navigate('SignIn', {reason});
-        });
+        await visit(navigation, 'SignIn', {reason});
       } else if (currentUser().banned && !allowBanned) {
         // The ban may have been lifted since it was cached.
         await refreshAccount(services);

@@ -1,14 +1,13 @@
-import {ALWAYS_FREE} from '@kerbsight/rules';
+import {ALWAYS_FREE, MAX_PERIODS} from '@kerbsight/rules';
 import isEqual from 'lodash/isEqual';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import Button from '../Common/Button';
+import Field from '../Common/Field';
 import Pills from '../Common/Pills';
-import Field from './Field';
 import Period from './Period';
 
-const MAX_PERIODS = 7;
 const WEEKNIGHTS = {days: [1, 2, 3, 4, 5], from: '20:00', to: '08:00'};
 const WEEKEND = {days: [6, 7], from: '00:00', to: '24:00'};
 const STARTS = {unknown: null, always: ALWAYS_FREE, some: [WEEKNIGHTS]};

@@ -8,8 +8,8 @@ import {useServices} from '../../tools/ServicesContext';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
 import Button from '../Common/Button';
+import Field from '../Common/Field';
 import PlaceMap from '../Parking/PlaceMap';
-import Field from './Field';
 import LocationPicker from './LocationPicker';
 
 // A vaguer fix may lie in another street, so the user is left to place the pin.

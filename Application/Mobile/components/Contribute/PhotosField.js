@@ -16,9 +16,9 @@ import {notify} from '../../tools/notify';
 import {useServices} from '../../tools/ServicesContext';
 import Banner from '../Common/Banner';
 import Button from '../Common/Button';
+import Field from '../Common/Field';
 import useAction from '../Common/useAction';
 import Counter from './Counter';
-import Field from './Field';
 import PhotoTile from './PhotoTile';
 
 export default function PhotosField({draft: {id: draftId, photos}, check, error}) {
@@ -42,8 +42,9 @@ export default function PhotosField({draft: {id: draftId, photos}, check, error}
     if (check.galleryPhotoIds.length === 0 && !(await acceptOrdinary())) return;
     const picked = await services.picker.pick({types: ['photo'], multiple: true});
     if (picked.length > room) notify(t('contribute.photos.full', {max: MAX_PHOTOS}), 'warning');
-    for (const {uri} of picked.slice(0, room))
-      {await addPhoto(services, draftId, {uri, capturedInApp: false});}
+    for (const {uri} of picked.slice(0, room)) {
+      await addPhoto(services, draftId, {uri, capturedInApp: false});
+    }
   }
 
   return (

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {formatStay} from '../../tools/parking/describeSpot';
+import Field from '../Common/Field';
 import Pills from '../Common/Pills';
 import TextField from '../Common/TextField';
-import Field from './Field';
 
 const USUAL = [null, 30, 60, 120];
 

@@ -1,6 +1,6 @@
 import {callApi} from '../api';
 import {forgetContributions} from '../contribute/submissions';
-import {closeSession, openSession} from '../sessionStore';
+import {closeSession, currentUser, openSession} from '../sessionStore';
 import {refreshAccount} from './refreshAccount';
 
 // The server waits for Apple or WeChat before it answers.
@@ -29,6 +29,7 @@ export async function signIn(services, provider) {
 
 /** Resolves to false if the session had ended, so that the user must sign in again to delete. */
 export async function deleteAccount(services) {
+  const user = currentUser();
   try {
     // An earlier try may have worked although its answer was lost: only this call can tell.
     await callApi(services, {url: '/me'});
@@ -37,7 +38,7 @@ export async function deleteAccount(services) {
     if (error.code === 'unauthorized') return false;
     if (error.code !== 'notFound') throw error;
   }
-  await forgetContributions(services);
+  await forgetContributions(services, user);
   await closeSession(services);
   return true;
 }

@@ -1,23 +1,22 @@
 import {callApi, expireSession} from '../api';
+import {forgetContributions} from '../contribute/submissions';
 import {setAccountEntitlements} from '../entitlementStore';
 import {currentUser, useSession} from '../sessionStore';
 import {linkLegacyPurchase} from './legacyPurchase';
 import {newestWins} from './newestWins';
 import {syncQuota} from './quotaSync';
 
-const keepAccount = newestWins(({user, entitlements}) => {
+const keepAccount = newestWins(([{user}, {entitlements}]) => {
   if (user.id !== currentUser()?.id) return;
   // Screens that watch the user are left alone when nothing changed.
   if (JSON.stringify(user) !== JSON.stringify(currentUser())) useSession.setState({user});
   setAccountEntitlements(entitlements);
 });
 
-async function fetchAccount(services) {
-  const [{user}, {entitlements}] = await Promise.all([
-    callApi(services, {url: '/me'}),
-    callApi(services, {url: '/entitlements'}),
-  ]);
-  return {user, entitlements};
+/** The account was deleted on another phone, or by a call whose answer was lost. */
+async function forgetAccount(services, user) {
+  await forgetContributions(services, user);
+  if (currentUser()?.id === user.id) await expireSession(services);
 }
 
 /**
@@ -27,11 +26,11 @@ async function fetchAccount(services) {
 export async function refreshAccount(services) {
   const user = currentUser();
   if (!user) return;
-  const [account] = await Promise.allSettled([
-    keepAccount(fetchAccount(services)),
+  const answers = [callApi(services, {url: '/me'}), callApi(services, {url: '/entitlements'})];
+  await Promise.allSettled([
+    keepAccount(Promise.all(answers)),
+    answers[0].catch(({code}) => code === 'notFound' && forgetAccount(services, user)),
     syncQuota(services),
     linkLegacyPurchase(services),
   ]);
-  const deletedElsewhere = account.reason?.code === 'notFound' && currentUser()?.id === user.id;
-  if (deletedElsewhere) await expireSession(services);
 }

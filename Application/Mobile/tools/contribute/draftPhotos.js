@@ -3,6 +3,7 @@
 import {MAX_PHOTOS, PHOTO_MAX_SIDE} from '@kerbsight/rules';
 import {randomUUID} from 'expo-crypto';
 import {create} from 'zustand';
+import {createTurns} from '../turns';
 import {draftFolder, drafts} from './drafts';
 
 export const PRIVATE_THINGS = ['plates', 'faces'];
@@ -44,13 +45,10 @@ async function blurWaiting(services, draftId) {
   }
 }
 
-let lastTurn = Promise.resolve();
+const inTurn = createTurns();
 
 /** Blurs the draft's photos that still wait for it, one at a time. Never rejects. */
-export function blurPhotos(services, draftId) {
-  lastTurn = lastTurn.then(() => blurWaiting(services, draftId));
-  return lastTurn;
-}
+export const blurPhotos = (services, draftId) => inTurn(() => blurWaiting(services, draftId));
 
 export function retryPhoto(services, draftId, photo) {
   usePhotoErrors.setState({[photo.id]: null});

@@ -30,11 +30,11 @@ export const isBlank = ({fields, photos}) =>
   !(fields.addressText + fields.description + fields.freeConditions).trim() &&
   !fields.hours;
 
-/** The signed-in user's drafts, oldest first. */
-export const ownDrafts = () =>
+/** The drafts of a user, by default the signed-in one, oldest first. */
+export const ownDrafts = (user = currentUser()) =>
   drafts
     .all()
-    .filter(draft => draft.userId === currentUser()?.id)
+    .filter(draft => draft.userId === user?.id)
     .sort((a, b) => a.updatedAt - b.updatedAt);
 
 const putDraft = draft => drafts.put({userId: currentUser().id, updatedAt: Date.now(), ...draft});
@@ -62,7 +62,8 @@ export async function loadDrafts({files}) {
       .map(draft => draft.id),
   );
   for (const {name, uri} of await files.list('spotDrafts')) {
-    if (!drafts.get(name) && !drafts.use.getState().unreadable.includes(name))
-      {await files.remove(uri);}
+    if (!drafts.get(name) && !drafts.use.getState().unreadable.includes(name)) {
+      await files.remove(uri);
+    }
   }
 }

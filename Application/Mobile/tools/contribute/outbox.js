@@ -3,6 +3,7 @@ import {create} from 'zustand';
 import {onReconnect} from '../networkStore';
 import {notify} from '../notify';
 import {useSession} from '../sessionStore';
+import {createTurns} from '../turns';
 import {drafts, loadDrafts, ownDrafts, removeDraft} from './drafts';
 import {keepOwnSpot, useOwnSpots} from './ownSpots';
 import {sendDraft} from './sendDraft';
@@ -15,7 +16,7 @@ const IDLE = {sendingId: null, fraction: 0};
 /** The draft that is being sent now. */
 export const useOutbox = create(() => IDLE);
 
-let lastTurn = Promise.resolve();
+const inTurn = createTurns();
 let retryTimer;
 
 /** Whether the same draft would only be refused again. */
@@ -63,8 +64,7 @@ async function sendQueued(services, retryMs) {
 
 /** Sends the signed-in user's queued drafts, and tries again later if it cannot. Never rejects. */
 export function flushOutbox(services, retryMs = FIRST_RETRY_MS) {
-  lastTurn = lastTurn.then(() => sendQueued(services, retryMs));
-  return lastTurn;
+  return inTurn(() => sendQueued(services, retryMs));
 }
 
 /** Records the user's choice to submit, which outlasts a restart, and starts sending. */

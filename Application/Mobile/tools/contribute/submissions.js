@@ -58,8 +58,8 @@ export async function discard(services, {id}) {
   await removeDraft(services, id);
 }
 
-/** Clears the phone of the signed-in user's drafts and spots, once their account is deleted. */
-export async function forgetContributions(services) {
+/** Clears the phone of a user's drafts and spots, once their account is deleted. */
+export async function forgetContributions(services, user) {
   await forgetSpots((useOwnSpots.getState().spots ?? []).map(spot => spot.id));
-  for (const {id} of ownDrafts()) await removeDraft(services, id);
+  for (const {id} of ownDrafts(user)) await removeDraft(services, id);
 }

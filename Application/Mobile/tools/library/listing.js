@@ -1,4 +1,5 @@
 import {plateKey} from '@kerbsight/engine/detection/plateGrammar.js';
+import {perObject} from '../perObject';
 import {isProtected} from './clipActions';
 import {newestFirst, startOf} from './trips';
 
@@ -8,12 +9,9 @@ const platesOf = (clip, recording) =>
   clip.plateText ? [clip.plateText] : (recording.plates ?? []);
 
 // Each keystroke searches every plate of the library, so their keys are worked out once.
-const keysByPlates = new WeakMap();
+const keysOf = perObject(plates => plates.map(plateKey));
 
-function findPlate(plates, wanted) {
-  if (!keysByPlates.has(plates)) keysByPlates.set(plates, plates.map(plateKey));
-  return plates[keysByPlates.get(plates).findIndex(key => key.includes(wanted))];
-}
+const findPlate = (plates, wanted) => plates[keysOf(plates).findIndex(key => key.includes(wanted))];
 
 /** The clips that pass a filter and a plate search, newest first, as {clip, recording, match}. */
 export function findClips({clipsById, recordingsById, filter = 'all', query = ''}) {

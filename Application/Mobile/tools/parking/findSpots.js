@@ -1,7 +1,7 @@
 import {distanceMetres, isFreeNow} from '@kerbsight/rules';
 import deburr from 'lodash/deburr';
 import memoize from 'lodash/memoize';
-import {perObject} from './perObject';
+import {perObject} from '../perObject';
 
 /** Text with case, accents and character width evened out. Upper case also unites ß, ı and ς. */
 const fold = text => deburr(text.normalize('NFKD')).toUpperCase().replace(/[‘’]/g, "'");

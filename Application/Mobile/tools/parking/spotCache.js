@@ -7,7 +7,7 @@ import {create} from 'zustand';
 import {createPersistedStore} from '../persistedStore';
 import {readSpots, storedBytes, toCached, writeSpots} from './spotStorage';
 
-export const MAX_CACHED_SPOTS = 6000;
+const MAX_CACHED_SPOTS = 6000;
 export const MAX_CACHED_BYTES = 3e6;
 const KEPT_AREAS = 50;
 
@@ -25,8 +25,9 @@ export async function loadSpots() {
 }
 
 function withinBudget(spots, centre) {
-  if (spots.length <= MAX_CACHED_SPOTS && sumBy(spots, storedBytes) <= MAX_CACHED_BYTES)
-    {return spots;}
+  if (spots.length <= MAX_CACHED_SPOTS && sumBy(spots, storedBytes) <= MAX_CACHED_BYTES) {
+    return spots;
+  }
   let bytes = 0;
   return sortBy(spots, spot => distanceMetres(centre, spot))
     .slice(0, MAX_CACHED_SPOTS)

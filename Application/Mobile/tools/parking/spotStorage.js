@@ -3,7 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import groupBy from 'lodash/groupBy';
 import zipObject from 'lodash/zipObject';
-import {perObject} from './perObject';
+import {perObject} from '../perObject';
 
 const VERSION = 1;
 const ROWS = 16;

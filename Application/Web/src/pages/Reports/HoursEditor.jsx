@@ -1,11 +1,10 @@
-import {ALWAYS_FREE} from '@kerbsight/rules';
+import {ALWAYS_FREE, MAX_PERIODS} from '@kerbsight/rules';
 import {useTranslation} from 'react-i18next';
 import {FaPlus, FaTrashCan} from 'react-icons/fa6';
 import Field from '../../components/Field.jsx';
 import {formatWeekday} from '../../tools/format.js';
 
 const [WHOLE_WEEK] = ALWAYS_FREE;
-const MAX_PERIODS = 7;
 
 function Period({period, errors, onChange, onRemove}) {
   const {t} = useTranslation();

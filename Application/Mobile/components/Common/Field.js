@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, space} from '../../constants/theme';
-import AppText from '../Common/AppText';
+import AppText from './AppText';
 
-/** The label, hint and error around an input that is not text. */
-export default function Field({label, aside, hint, error, children}) {
+/** The label above an input, with an optional `aside`, and its error or hint beneath. */
+export default function Field({label, aside, hint, error, style, children}) {
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <View style={styles.head}>
         <AppText variant="label" style={styles.label}>
           {label}
