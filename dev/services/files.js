@@ -62,7 +62,6 @@ export const files = {
   readText: async uri => (await fileAt(uri)).text(),
   writeText: (uri, text) => ifRoom(() => writeWhole(uri, text)),
   move: async (from, to) => (await handleAt(from)).move(...(await locate(to, {create: true}))),
-  copy: (from, to) => ifRoom(async () => writeWhole(to, await fileAt(from))),
   formPart: async (uri, {name, type}) => new File([await fileAt(uri)], name, {type}),
 
   async displayUri(uri) {

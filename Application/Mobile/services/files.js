@@ -106,7 +106,6 @@ export const files = {
     }),
 
   move: (from, to) => writing(to, file => fileAt(from).move(file, {overwrite: true})),
-  copy: (from, to) => writing(to, file => fileAt(from).copy(file, {overwrite: true})),
 
   async displayUri(uri) {
     const file = fileAt(uri);

@@ -14,8 +14,8 @@ import {followLanguage} from './translations';
 export async function startApp(services) {
   await Promise.all([
     loadPersistedStores(),
-    services.files.clearTemp(),
-    services.speech.prepare(),
+    // Neither is worth a dashcam that will not open.
+    Promise.allSettled([services.files.clearTemp(), services.speech.prepare()]),
     ...[recordings, clips, results].map(table => table.load()),
   ]);
   services.screen.setDriving(false);

@@ -24,7 +24,7 @@ export default function useClipMenu() {
           {
             title: t('videos.blur'),
             icon: 'eye-slash',
-            value: () => navigation.navigate('Blur', {find: ['plates'], clipId: clip.id}),
+            value: () => navigation.navigate('Blur', {find: ['plates', 'faces'], clipId: clip.id}),
           },
           {
             title: t('videos.shareOriginal'),
