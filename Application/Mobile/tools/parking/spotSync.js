@@ -14,6 +14,8 @@ export function expireAreas() {
   expiredAt = Date.now();
 }
 
+const isFresh = ({at}) => at > Math.max(expiredAt, Date.now() - FRESH_MS) && at <= Date.now();
+
 /** A view of a few streets, for where no map gives one. */
 export const viewAround = centre => ({centre, box: boxAround(centre, 500)});
 
@@ -49,9 +51,8 @@ async function syncBox(services, wanted, centre, signal) {
  * Resolves to whether the cache now holds every spot in the view.
  */
 export async function syncView(services, {centre, box}, {force, signal} = {}) {
-  const isRecent = area =>
-    !force && area.at > Math.max(expiredAt, Date.now() - FRESH_MS) && holds(area.box, box);
-  const recent = useMapMemory.getState().areas.filter(isRecent);
+  const {areas} = useMapMemory.getState();
+  const recent = force ? [] : areas.filter(area => isFresh(area) && holds(area.box, box));
   if (recent.some(area => !area.truncated)) return true;
   const town = boxAround(centre, TOWN_METRES);
   const tryTown = recent.length === 0 && holds(town, box);
