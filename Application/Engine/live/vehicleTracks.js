@@ -1,6 +1,6 @@
 // The vehicles in view. The detector finds them now and then; their pixels carry them from frame to
 // frame, which costs little and measures growth far more finely than the detector's boxes do.
-import {centre, overlap} from '../geometry.js';
+import {area, centre, overlap} from '../geometry.js';
 import {createFollower} from '../tracking/follower.js';
 import {MAX_GAP_SEC} from './alert.js';
 
@@ -9,7 +9,9 @@ const BODY = [0.85, 0.85];
 const SAME_VEHICLE_OVERLAP = 0.3;
 const WELL_PLACED_OVERLAP = 0.75;
 const TWIN_OVERLAP = 0.6;
-const UNCONFIRMED_SEC = 2.2;
+const UNCONFIRMED_SEC = 1.9;
+const FRESH_SEC = 0.8;
+const MAX_GROWTH_EXCESS = 1.3;
 const HISTORY_SEC = 1.6;
 
 let lastId = 0;
@@ -29,24 +31,40 @@ function move(track, sec, box) {
 }
 
 function confirm(track, frame, {box, label, isCut}) {
-  Object.assign(track, {confirmedSec: frame.sec, confirmations: track.confirmations + 1});
-  if (isCut) return;
-  const wasLost = track.seenSec < frame.sec;
-  track.label = label;
-  if (wasLost) move(track, frame.sec, box);
-  if (wasLost || overlap(track.box, box) < WELL_PLACED_OVERLAP) place(track, frame, box);
+  const {sec} = frame;
+  const wasLost = track.seenSec < sec;
+  if (!isCut) {
+    track.label = label;
+    if (wasLost) move(track, sec, box);
+    if (wasLost || overlap(track.box, box) < WELL_PLACED_OVERLAP) place(track, frame, box);
+  }
+  const ratio = isCut
+    ? track.finds.at(-1).ratio
+    : track.history.at(-1).height / Math.sqrt(area(box));
+  track.finds = [...track.finds.filter(old => sec - old.sec <= UNCONFIRMED_SEC), {sec, ratio}];
+  track.confirmedSec = sec;
 }
 
-/** A track is {id, label, box, seenSec, confirmations, history: [{sec, x, height}]}. */
+/**
+ * Whether the detector has found the track twice, just now, and growing as its pixels did. Pixels
+ * alone can slip from a distant vehicle onto road paint, which grows fast.
+ */
+export function isCorroborated({finds, confirmedSec}, sec) {
+  const excess = finds.at(-1).ratio / finds[0].ratio;
+  return finds.length > 1 && sec - confirmedSec <= FRESH_SEC && excess < MAX_GROWTH_EXCESS;
+}
+
+/** A track is {id, label, box, seenSec, confirmedSec, history: [{sec, x, height}]}. */
 export function createVehicleTracks() {
   let tracks = [];
 
-  function start(frame, {box, label}) {
-    const {sec} = frame;
-    const history = [{sec, x: centre(box).x, height: box.h}];
-    const track = {id: ++lastId, label, history, seenSec: sec, confirmedSec: sec, confirmations: 1};
+  function start(frame, vehicle) {
+    const {box} = vehicle;
+    const history = [{sec: frame.sec, x: centre(box).x, height: box.h}];
+    const track = {id: ++lastId, history, finds: [], seenSec: frame.sec, guess: box};
     place(track, frame, box);
-    tracks.push({...track, guess: box});
+    confirm(track, frame, vehicle);
+    tracks.push(track);
   }
 
   return {

@@ -9,6 +9,7 @@ import {useEntitlements} from '../tools/entitlementStore';
 import {lastMoment, openSegments} from '../tools/library/filing';
 import {fixAt, loadSpeedTrack} from '../tools/library/speedTrack';
 import {clips, recordings, results} from '../tools/libraryStore';
+import {useGimbalSettings, useWarningSettings} from '../tools/live/liveSettings';
 import {useMapMemory} from '../tools/parking/spotCache';
 import {readSpots} from '../tools/parking/spotStorage';
 import {loadPersistedStores} from '../tools/persistedStore';
@@ -31,6 +32,8 @@ const TABLES = {
 const STORES = {
   settings: useSettings,
   recorder: useRecorderSettings,
+  warning: useWarningSettings,
+  gimbal: useGimbalSettings,
   quota: useQuota,
   entitlements: useEntitlements,
   session: useSession,
