@@ -41,7 +41,7 @@ async function syncBox(services, wanted, centre, signal) {
     north: up(wanted.north),
   };
   const params = {bbox: [box.west, box.south, box.east, box.north].join()};
-  const answer = await callApi(services, {url: '/spots', params, signal});
+  const answer = await callApi(services, {url: '/spots', params, signal, anonymous: true});
   await keepArea({box, centre}, answer);
   return !answer.truncated;
 }
