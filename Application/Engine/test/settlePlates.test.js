@@ -10,13 +10,14 @@ const SIZE = {width: 1280, height: 720};
 const PLATE = {x: 600, y: 420, w: 80, h: 24};
 const CAR = {x: 500, y: 300, w: 280, h: 220};
 
-const reading = (text, textScore = 0.7) => ({text, textScore, sec: 1, colour: 'blue'});
+const reading = (text, textScore = 0.7) => ({text, textScore, sec: 1, colour: 'yellow'});
 const during = (secs, box) => secs.map(sec => ({sec, box}));
 const vehicle = (id, secs, box = CAR) => ({id, kind: 'vehicle', samples: during(secs, box)});
 const fragment = (secs, carrier, readings, box = PLATE) => ({
   samples: during(secs, box),
   carriers: new Map([[carrier, 1]]),
   readings,
+  isLikely: readings.length > 0,
 });
 const settle = (fragments, vehicles, kind = 'plate') =>
   settlePlates(fragments, vehicles, SIZE).filter(track => track.kind === kind);
@@ -96,13 +97,24 @@ test('a fleet number or a doubtful reading is masked, but gives no text', () => 
   );
 });
 
+test('an illegible mark is masked, unless its vehicle has a plate that was read', () => {
+  const mark = fragment([0, 2], 'a', [], {...PLATE, y: 320});
+  const cars = [vehicle('a', [0, 2])];
+  assert.equal(settle([mark], cars).length, 1);
+  const beside = settle([mark, fragment([0, 2], 'a', [reading('XY4821')])], cars);
+  assert.deepEqual(
+    beside.map(plate => plate.text),
+    ['XY4821'],
+  );
+});
+
 test('a plate that was found late is masked from the start of its vehicle', () => {
   const car = {
     id: 'a',
     kind: 'vehicle',
     samples: [{sec: 0, box: {...CAR, x: 100}}, ...during([6, 9], CAR)],
   };
-  const [plate] = settle([fragment([6, 9], 'a', [reading('XY4821')])], [car]);
+  const [plate] = settle([{...fragment([6, 9], 'a', [reading('XY4821')]), isLate: true}], [car]);
   assert.equal(shareInside({...PLATE, x: 200}, boxAt(plate, 0)), 1);
 });
 

@@ -109,6 +109,20 @@ test('a cut ends a mask at once, unless its object is still there', () => {
   );
 });
 
+test('a mask lasts through a wiper stroke that looks like two cuts', () => {
+  const box = {x: 300, y: 150, w: 60, h: 60};
+  const frames = film(2, 12, sec => (sec === 1 ? {ground: 20} : {objects: [{box, seed: 5}]}));
+  [12, 13].forEach(index => (frames[index].startsShot = true));
+  assert.deepEqual(
+    leaks(
+      track(frames, sec => (sec === 0 ? [box] : [])),
+      frames,
+      () => box,
+    ),
+    [],
+  );
+});
+
 test('an object that stays in view does not keep a point for every frame', () => {
   const box = {x: 300, y: 150, w: 50, h: 50};
   const [still] = film(0, 30, () => ({objects: [{box, seed: 5}]}));

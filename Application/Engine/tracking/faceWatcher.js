@@ -4,31 +4,45 @@ import {cluster} from '../detection/merge.js';
 import {overlap, shareInside} from '../geometry.js';
 import {widenWhereUnsure} from './path.js';
 import {samplesOf} from './samples.js';
-import {SAME_FACE, surveyFaces} from './surveyFaces.js';
-import {boxOf, createTracker, isHeld} from './tracker.js';
+import {surveyFaces} from './surveyFaces.js';
+import {boxOf, createTracker, isHeld, secSeen} from './tracker.js';
 
+const UNSEEN_SEC = 2.5;
 const RULES = {
-  context: [1.2, 1.2],
-  minWidth: 7,
+  context: [1.1, 1.1],
+  minWidth: 8,
   lostSec: 0.5,
   // A head that turns away or bows is still masked, as long as its pixels hold.
-  patience: track => Math.min(12, 3 * track.sightings),
+  patience: track =>
+    track.path.at(-1).sec - secSeen(track) > UNSEEN_SEC ? 0 : 2 + track.evidence / 2,
   coverBoth: true,
   matchParts: true,
 };
-// Wheels and lamps score about this much, now and then. Only what exceeds it counts as evidence.
-const CHANCE_SCORE = 0.3;
-const MIN_EVIDENCE = 0.15;
-const EVIDENCE_PER_MISS = 0.1;
-const MAX_MISSES_COUNTED = 4;
+const SAME_FACE = 0.3;
+const CLEAR_SCORE = 0.6;
+// A face is expected where its track is, so a fainter one will do.
+const TRACKED_SCORE = 0.25;
+const EVIDENCE = {clear: 4, doubtful: 1, perClearNeighbour: 0.5, perLook: 0.45, enough: 4};
+const FLUKE_DENIALS = 4;
+const MAX_NEIGHBOURS = 3;
 
-const isSame = (a, b) =>
-  overlap(a.box, b.box) > SAME_FACE ||
-  (a.isGuess && shareInside(b.box, a.box) > 0.5) ||
-  (b.isGuess && shareInside(a.box, b.box) > 0.5);
+const isSame = (a, b) => overlap(a.box, b.box) > SAME_FACE;
 
-const isBorneOut = ({evidence, looks, sightings}) =>
-  evidence >= MIN_EVIDENCE + EVIDENCE_PER_MISS * Math.min(MAX_MISSES_COUNTED, looks - sightings);
+const isClear = ({score}) => score >= CLEAR_SCORE;
+
+/** A coarse pass draws a small face several times too large. */
+const isHalo = ({box}, faces) =>
+  faces.some(face => isClear(face) && face.box.w < 0.7 * box.w && shareInside(face.box, box) > 0.9);
+
+/** On an empty road a doubtful face is mostly a wheel. In a crowd it is mostly a face. */
+const evidenceOf = (face, clearCount) =>
+  isClear(face)
+    ? EVIDENCE.clear
+    : EVIDENCE.doubtful + EVIDENCE.perClearNeighbour * Math.min(MAX_NEIGHBOURS, clearCount);
+
+const isBorneOut = ({evidence, looks, sightings, denials}) =>
+  (sightings > 1 || denials < FLUKE_DENIALS) &&
+  evidence >= Math.min(EVIDENCE.enough, EVIDENCE.perLook * (looks + 1.5));
 
 export function createFaceWatcher() {
   const finished = [];
@@ -46,21 +60,22 @@ export function createFaceWatcher() {
   });
 
   async function inspect(picture, surveyed) {
-    const due = tracker
-      .tracks()
-      .filter(track => surveyed || (!isHeld(track) && isBorneOut(track)))
-      .map(track => ({track, box: boxOf(track)}));
-    const unseen = due.filter(
-      place => !surveyed?.some(face => !face.isGuess && isSame(face, place)),
+    const due = tracker.tracks().filter(track => surveyed || (!isHeld(track) && isBorneOut(track)));
+    const unseen = due.map(boxOf).filter(box => !surveyed?.some(face => isSame(face, {box})));
+    const seen = await Promise.all(
+      unseen.map(box => confirmFace(picture(), box, {minScore: TRACKED_SCORE})),
     );
-    const seen = await Promise.all(unseen.map(({box}) => confirmFace(picture(), box)));
-    const groups = cluster([...(surveyed ?? []), ...seen.filter(Boolean)], isSame);
-    const found = groups.map(([best]) => best);
-    const wasLookedFor = track => due.some(place => place.track === track);
-    tracker.observe(found, wasLookedFor).forEach((track, index) => {
-      const chance = groups[index].some(face => face.onPerson) ? 0 : CHANCE_SCORE;
-      track.evidence = (track.evidence ?? 0) + Math.max(0, found[index].score - chance);
-    });
+    const faces = [...(surveyed ?? []), ...seen].filter(face => face?.box.w >= RULES.minWidth);
+    const found = cluster(
+      faces.filter(face => !isHalo(face, faces)),
+      isSame,
+    ).map(([best]) => best);
+    const clearCount = found.filter(isClear).length;
+    tracker
+      .observe(found, track => due.includes(track))
+      .forEach((track, index) => {
+        track.evidence = (track.evidence ?? 0) + evidenceOf(found[index], clearCount);
+      });
   }
 
   return {tracker, survey: surveyFaces, inspect, finish: () => finished};

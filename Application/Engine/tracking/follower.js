@@ -41,8 +41,8 @@ function advance(region, {x, y, zoom}, seconds) {
 
 /**
  * `context` is how much of the picture around the box moves with it, as growth in x and y.
- * `step(frame, ride)` gives `{sec, box, held, isSure}`; `held` is false where the box is a guess.
- * `ride` is how whatever carries the object has just moved, as its two boxes [before, now].
+ * `step(frame)` gives `{sec, box, held, isSure}`; `held` is false where the box is a guess.
+ * Its `ride` is how whatever carries the object has just moved, as its two boxes [before, now].
  */
 export function createFollower(startFrame, startBox, {context = [1, 1], velocity = STILL} = {}) {
   const startRegion = regionAround(startBox, startFrame, context);
@@ -80,11 +80,11 @@ export function createFollower(startFrame, startBox, {context = [1, 1], velocity
     template = takeTemplate(frame, region);
   }
 
-  function step(frame, ride) {
+  function step(frame, {ride, mustBeSure} = {}) {
     const seconds = frame.sec - previous.sec;
     const guess = ride && !held ? carry(region, ...ride) : advance(region, velocity, seconds);
     const found = find(frame, guess);
-    held = found.likeness >= LIKENESS.LOST;
+    held = found.likeness >= (mustBeSure ? LIKENESS.GOOD : LIKENESS.LOST);
     if (held) {
       const {x, y, zoom} = velocityBetween(region, found.region, seconds);
       const trust = Math.min(1, Math.abs(seconds) / ZOOM_SMOOTHING_SEC);

@@ -33,7 +33,7 @@ export function joinSamples(a, b) {
  * A plate's samples, begun earlier along its vehicle's track for as long as it could be read. This
  * covers a plate that was first found later than its pixels could be followed back.
  */
-export function leadInWith(vehicle, {samples}, size) {
+export function leadInWith(vehicle, samples, size) {
   const [first] = samples;
   const anchor = boxAt(vehicle, first.sec);
   // A box that the picture's edge cuts no longer moves as the vehicle does.

@@ -4,9 +4,10 @@ import {centre, overlap} from '../geometry.js';
 // Stamps sit along the top or bottom of the picture.
 const BAND = 0.18;
 
+// The text finder gives a different stretch of a long stamp each time.
 function isFixed({box}, {box: other}) {
   const drop = Math.abs(centre(box).y - centre(other).y);
-  return drop < 0.3 * Math.max(box.h, other.h) && overlap(box, other) > 0.1;
+  return drop < 0.3 * Math.max(box.h, other.h) && Math.abs(box.x - other.x) < 2 * (box.w + other.w);
 }
 
 /** Adds a sighting, {box, vehicleBox}, to what is known of how a text moves. */

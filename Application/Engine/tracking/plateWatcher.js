@@ -1,14 +1,15 @@
 // Tracks all plate-shaped text. Only when a track ends is it read, and kept or dropped.
-import {scaleFor} from '../detection/crop.js';
 import {findPlates} from '../detection/findPlates.js';
 import {vehicleOf} from '../detection/judgePlate.js';
-import {clipTo, grow, overlap, shareInside, wholePicture} from '../geometry.js';
+import {byScore} from '../detection/merge.js';
+import {clipTo, overlap, shareInside} from '../geometry.js';
 import {isOverlay, withSighting} from './overlay.js';
 import {widenWhereUnsure} from './path.js';
 import {planPlateLooks} from './plateLooks.js';
 import {readViews, withView} from './plateViews.js';
 import {samplesOf} from './samples.js';
-import {boxOf, createTracker} from './tracker.js';
+import {CLEAR_SCORE, surveyPlates} from './surveyPlates.js';
+import {beganEarlier, boxOf, createTracker} from './tracker.js';
 import {addVote} from './vote.js';
 
 const RULES = {
@@ -16,19 +17,11 @@ const RULES = {
   context: [1.5, 3],
   minWidth: 14,
   lostSec: 0.5,
-  patience: track => Math.min(24, 3 * track.sightings),
+  patience: track => Math.min(24, 3 * track.sightings - 1),
   coverBoth: true,
   matchParts: true,
 };
 const MIN_FOUND_WIDTH = 18;
-// Surveys find the plates whose vehicle is too near or too dark to be recognised.
-// They take turns; `share` is the middle part of the picture, where the road ahead is.
-const SURVEYS = [
-  {share: 1, size: 736},
-  {share: 1, size: 320},
-  {share: 0.45, size: 480},
-  {share: 1, size: 384},
-];
 
 const isSame = (a, b) => shareInside(a.box, b.box) > 0.5 || shareInside(b.box, a.box) > 0.5;
 
@@ -37,24 +30,44 @@ const withoutRepeats = found =>
 
 async function takeLook(picture, {region, scale, plate}) {
   const found = await findPlates(picture(), {region, scale});
-  return plate ? found.filter(({box}) => overlap(box, boxOf(plate)) > 0.1) : found;
+  if (plate) return found.filter(({box}) => overlap(box, boxOf(plate)) > 0.1).sort(byScore);
+  // A vehicle shows one plate, so of its faint marks only the clearest are followed up.
+  return found.sort(byScore).filter(({score}, rank) => rank < 2 || score >= CLEAR_SCORE);
 }
 
-/** A finished track as {samples, carriers, readings}, or null if it is no plate. */
+/** A finished track as a fragment for `settlePlates`, or null if it is no plate. */
 async function judgeTrack(track, size) {
-  const {views, carriers = new Map(), sightings, misses, motion} = track;
+  const {views, carriers = new Map(), sightings, looks, motion} = track;
   const isStamp = isOverlay(motion, size);
   const onVehicle = !isStamp && carriers.size > 0;
-  const {readings, isLikely, isDoubtful, all} = await readViews(views, {onVehicle});
-  // A lamp or grille passes for text on one frame, and then never again.
-  const isFluke = sightings === 1 && misses > 1;
-  const debug = {all, sightings, looks: track.looks, isStamp};
+  const {readings, isLikely, isDoubtful, all} = await readViews(
+    isStamp ? views.slice(0, 1) : views,
+    {onVehicle},
+  );
+  // A lamp or grille passes for text on one frame, and seldom again.
+  const isFluke = sightings < 3 && track.denials >= 2 * sightings;
+  const debug = {all, sightings, looks, isStamp};
+  if (globalThis.DBG)
+    {console.log(
+      JSON.stringify([
+        track.path[0].sec,
+        track.firstSeenSec,
+        track.path.at(-1).sec,
+        Object.values(motion.first.box).map(Math.round),
+        sightings,
+        looks,
+        isStamp,
+        onVehicle,
+        all.map(r =>
+          [r.sec, r.raw, r.textScore.toFixed(2), r.verdict[0], r.s.toFixed(1)].join('/'),
+        ),
+      ]),
+    );}
   if (!isLikely && (!isDoubtful || isFluke)) return null;
   const samples = samplesOf(widenWhereUnsure(track));
   // Some dashcams stamp the owner's plate number on the picture: it is masked, but not listed.
-  return isStamp
-    ? {samples, carriers: new Map(), readings: [], debug}
-    : {samples, carriers, readings, debug};
+  if (isStamp) return {samples, carriers: new Map(), readings: [], debug};
+  return {samples, carriers, readings, isLikely, isLate: isLikely && beganEarlier(track), debug};
 }
 
 export function createPlateWatcher(vehicleTracker, size, job) {
@@ -65,12 +78,6 @@ export function createPlateWatcher(vehicleTracker, size, job) {
     // A failure is thrown by `finish`.
     finished.at(-1).catch(() => {});
   });
-
-  function survey(picture, turn) {
-    const look = SURVEYS[turn % SURVEYS.length];
-    const region = grow(wholePicture(size), look.share);
-    return findPlates(picture, {region, scale: Math.min(scaleFor(region, look.size), 1.5)});
-  }
 
   async function inspect(picture, frame, surveyed) {
     const vehicles = vehicleTracker.tracks();
@@ -102,5 +109,5 @@ export function createPlateWatcher(vehicleTracker, size, job) {
 
   const finish = async () => (await Promise.all(finished)).filter(Boolean);
 
-  return {tracker, survey, inspect, finish};
+  return {tracker, survey: surveyPlates, inspect, finish};
 }

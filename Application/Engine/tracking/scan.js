@@ -30,7 +30,7 @@ export async function scanTracks(video, {find, fromSec = 0, toSec}, job) {
       const finding = findObjects(picture, objectSurveyOf(video));
       const [objects, texts, heads] = await Promise.all([
         finding,
-        plates?.survey(picture, turn),
+        plates?.survey(picture, turn, finding),
         faces?.survey(picture, turn, finding),
       ]);
       return {objects, texts, heads};

@@ -1,5 +1,6 @@
 // With the whole video seen: joins the fragments of each plate and vehicle, and names each plate.
 import {isChinesePlate} from '../detection/plateGrammar.js';
+import {plateMerit} from '../detection/plateMerit.js';
 import {agreement, gapBetween, joinSamples, leadInWith} from './fragments.js';
 import {roundSec} from './samples.js';
 import {addVote, isSimilarText, voteText, winner} from './vote.js';
@@ -8,7 +9,7 @@ import {addVote, isSimilarText, voteText, winner} from './vote.js';
 const JOIN_SEC = 1;
 const RETURN_SEC = 30;
 // A plate is masked whatever its confidence, but listed only from here up.
-const MIN_CONFIDENCE = 0.4;
+const MIN_CONFIDENCE = 0.3;
 const SURE_CONFIDENCE = 0.85;
 
 const vote = readings => (readings.length ? voteText(readings) : {});
@@ -35,6 +36,7 @@ function joinPlates(fragments) {
     if (earlier) {
       const readings = [...earlier.readings, ...plate.readings];
       plate.carriers.forEach((count, id) => addVote(earlier.carriers, id, count));
+      earlier.isLikely ||= plate.isLikely;
       Object.assign(earlier, {samples: joinSamples(earlier, plate), readings}, vote(readings));
     } else {
       const before = recent.find(
@@ -65,50 +67,53 @@ function joinVehicles(vehicles, plates) {
 function wordingOf({readings, appearances}) {
   const pooled = appearances.flatMap(plate => plate.readings);
   const {text, confidence = 0} = vote(pooled);
-  // Digits alone are more often a fleet number, or the legible end of a plate, than a whole one.
-  if (confidence < (/[A-Z]/.test(text) ? MIN_CONFIDENCE : SURE_CONFIDENCE)) return null;
+  const colour = winner(pooled.map(reading => [reading.colour, reading.textScore]));
+  // These are more often a fleet number, or the legible end of a plate, than a whole one.
+  const looksPartial = !/[A-Z]/.test(text) || (colour === 'blue' && !isChinesePlate(text));
+  if (confidence < (looksPartial ? SURE_CONFIDENCE : MIN_CONFIDENCE)) return null;
   return {
     text,
     confidence: Math.round(confidence * 100) / 100,
-    colour: winner(pooled.map(({colour, textScore}) => [colour, textScore])),
+    colour,
     bestSec: roundSec((readings.find(reading => reading.text === text) ?? readings[0]).sec),
   };
 }
 
-const meritOf = ({text, confidence}) =>
-  (isChinesePlate(text) ? 2 : 0) + (/[A-Z]/.test(text) && text.length > 4 ? 1 : 0) + confidence;
+const meritOf = ({wording}) =>
+  wording ? plateMerit({text: wording.text, textScore: wording.confidence}) : 0;
 
 /** Of the texts on one vehicle at one time, only the likeliest is its plate. */
 const isOutranked = (plate, plates) =>
+  Boolean(plate.vehicle) &&
   plates.some(
     other =>
       other.vehicle === plate.vehicle &&
-      other.wording &&
       gapBetween(other, plate) <= 0 &&
-      meritOf(other.wording) > meritOf(plate.wording),
+      meritOf(other) > meritOf(plate),
   );
 
-/** The plate and vehicle tracks of a scan. A fragment is {samples, carriers, readings}. */
+/**
+ * The plate and vehicle tracks of a scan. A fragment is {samples, carriers, readings, isLikely,
+ * isLate}: `carriers` counts its sightings by vehicle id, and a late one began before its samples do.
+ */
 export function settlePlates(fragments, vehicles, size) {
   const joined = joinPlates(fragments);
   const vehiclesById = joinVehicles(vehicles, joined);
   const plates = joined.map(plate => ({
-    samples: plate.samples,
+    ...plate,
     vehicle: vehiclesById.get(winner(plate.carriers)),
     wording: wordingOf(plate),
-    isRead: plate.readings.length > 0,
-    debug: plate.debug,
   }));
-  const tracks = plates.map((plate, index) => {
-    const {vehicle, wording, isRead, debug} = plate;
-    return {
+  const tracks = plates
+    .map(plate => ({...plate, isRunnerUp: isOutranked(plate, plates)}))
+    .filter(({isLikely, isRunnerUp}) => isLikely || !isRunnerUp)
+    .map(({samples, vehicle, wording, isLate, isRunnerUp, debug}, index) => ({
       id: `plate-${index + 1}`,
       kind: 'plate',
-      samples: vehicle && isRead ? leadInWith(vehicle, plate, size) : plate.samples,
+      samples: vehicle && isLate && !isRunnerUp ? leadInWith(vehicle, samples, size) : samples,
       vehicleId: vehicle?.id,
-      ...(wording && !(vehicle && isOutranked(plate, plates)) && wording),
+      ...(!isRunnerUp && wording),
       debug,
-    };
-  });
+    }));
   return [...tracks, ...new Set(vehiclesById.values())];
 }

@@ -1,61 +1,52 @@
-// Searches a whole frame for faces. The search only nominates: a close look settles each doubt.
+// Searches a whole frame for faces. Tracks outlast several surveys, so the surveys take turns at
+// the passes that a photo gets all at once.
 import {scaleFor} from '../detection/crop.js';
-import {confirmFace, findFaces, headOf} from '../detection/findFaces.js';
-import {mergeOverlapping} from '../detection/merge.js';
-import {centre, contains, grow, wholePicture} from '../geometry.js';
+import {headOf} from '../detection/findFaces.js';
+import {facesBySurveys} from '../detection/photoFaces.js';
+import {tilesOf} from '../detection/tiles.js';
+import {area, centre, clamp, contains, grow, wholePicture} from '../geometry.js';
 
-// Tracks outlast several surveys, so the surveys can take turns at what a photo gets all at once.
-const FIRST_PASSES = {faceBoxes: 1920, blazeFace: 640};
-const LATER_PASSES = [
-  {faceBoxes: 1600},
-  {faceBoxes: 1280, blazeFace: 192},
-  {faceBoxes: 640, blazeFace: 512},
+// `faceBoxes` lists shares of the finest scale, and `blazeFace` sizes of the picture's longer side.
+const FIRST_TURN = {faceBoxes: [1, 0.5], blazeFace: [128, 256, 512]};
+const LATER_TURNS = [
+  {faceBoxes: [0.75], blazeFace: [160]},
+  {faceBoxes: [0.4], blazeFace: [416]},
+  {faceBoxes: [1], blazeFace: [128]},
 ];
-const MAX_ZOOM = {faceBoxes: 1.5, blazeFace: 0.75};
-const NOMINEE_SCORE = 0.2;
-const SURE_SCORE = 0.7;
-const MAX_CLOSE_LOOKS = 40;
-export const SAME_FACE = 0.3;
+const FINEST_PIXELS = 1920 * 1080;
+const TILES = {side: 1152, overlap: 96};
+const MAX_CLOSE_UPS = {first: 40, later: 12};
 
-const SURE_PERSON_SCORE = 0.45;
-const MIN_HEAD_HEIGHT = 14;
-// Where a person's head must be, the faintest face will do, and failing that the head is masked.
-const FAINT_SCORE = 0.1;
-const HEAD_SCORE = 0.25;
+// A passer-by's face is often too small and smeared for the face models, yet known to a neighbour.
+const GUESSED_HEADS = {minScore: 0.5, minHeight: 16, maxHeight: 64};
 
-async function faceOf(picture, head) {
-  const face = await confirmFace(picture, head.box, {minScore: FAINT_SCORE});
-  if (face?.score > HEAD_SCORE) return {...face, onPerson: true};
-  return (
-    head.score >= SURE_PERSON_SCORE && {
-      ...(face ?? head),
-      score: HEAD_SCORE,
-      onPerson: true,
-      isGuess: !face,
-    }
-  );
+const each = async (items, step) => (await Promise.all(items.map(step))).flat();
+
+function passesOf(picture, {faceBoxes, blazeFace}) {
+  const region = wholePicture(picture);
+  const finest = clamp(Math.sqrt(FINEST_PIXELS / area(region)), 0.8, 2);
+  const tiles = faceBoxes.flatMap(share => tilesOf(picture, share * finest, TILES));
+  return [
+    ...tiles.map(tile => ({...tile, model: 'faceBoxes'})),
+    ...blazeFace.map(size => ({region, scale: scaleFor(region, size), model: 'blazeFace'})),
+  ];
 }
 
 /** `finding` resolves to the survey's objects. `turn` counts the surveys since the shot began. */
 export async function surveyFaces(picture, turn, finding) {
-  const sizes = turn ? LATER_PASSES[(turn - 1) % LATER_PASSES.length] : FIRST_PASSES;
-  const passes = Object.entries(sizes).map(([model, size]) => {
-    const scale = Math.min(scaleFor(wholePicture(picture), size), MAX_ZOOM[model]);
-    return findFaces(picture, {model, scale, minScore: NOMINEE_SCORE});
-  });
-  const [objects, ...found] = await Promise.all([finding, ...passes]);
-  const nominees = mergeOverlapping(found.flat(), SAME_FACE);
-  const sure = nominees.filter(({score}) => score >= SURE_SCORE);
-  const heads = objects
-    .filter(({kind}) => kind === 'person')
-    .map(person => ({...headOf(person), score: person.score}))
-    .filter(({box}) => box.h >= MIN_HEAD_HEIGHT)
-    .filter(({box}) => !sure.some(face => contains(grow(box, 2), centre(face.box))));
-  const looked = await Promise.all([
-    ...heads.slice(0, MAX_CLOSE_LOOKS).map(head => faceOf(picture, head)),
-    ...nominees
-      .slice(sure.length, sure.length + MAX_CLOSE_LOOKS)
-      .map(({box}) => confirmFace(picture, box)),
-  ]);
-  return [...sure, ...looked.filter(Boolean)];
+  const persons = (await finding).filter(({kind}) => kind === 'person');
+  const passes = passesOf(
+    picture,
+    turn ? LATER_TURNS[(turn - 1) % LATER_TURNS.length] : FIRST_TURN,
+  );
+  const closeUps = MAX_CLOSE_UPS[turn ? 'later' : 'first'];
+  const found = await facesBySurveys(picture, passes, persons, each, closeUps);
+  const faces = found.filter(({score}) => score > 0);
+  const {minScore, minHeight, maxHeight} = GUESSED_HEADS;
+  const heads = persons
+    .filter(({score}) => score >= minScore)
+    .map(person => ({...headOf(person), score: 0}))
+    .filter(({box}) => box.h >= minHeight && box.h <= maxHeight)
+    .filter(({box}) => !faces.some(face => contains(grow(box, 1.5), centre(face.box))));
+  return [...faces, ...heads];
 }

@@ -1,5 +1,5 @@
 // Keeps the tracks of one kind of object: follows them on every frame, and ties detections to them.
-import {blend, clipTo, overlap, shareInside, union} from '../geometry.js';
+import {blend, clipTo, overlap, shareInside, union, wholePicture} from '../geometry.js';
 import {createFollower} from './follower.js';
 import {bendTo, followThrough, isGone, reconcile} from './path.js';
 import {thin} from './samples.js';
@@ -29,6 +29,10 @@ export const boxOf = track => track.path.at(-1).box;
 
 export const isHeld = track => track.path.at(-1).held;
 
+/** Whether a track's pixels still held at the far end of the history: it may have begun earlier. */
+export const beganEarlier = ({path, firstSeenSec}) =>
+  path[0].held && firstSeenSec - path[0].sec > 0.9 * HISTORY_SEC;
+
 export const secSeen = track => track.path[track.seenAt].sec;
 
 /** How a track's `carrier`, itself a track, moved onto this frame; null if that is not known. */
@@ -37,17 +41,24 @@ function rideOf({carrier}, frame) {
   return now?.sec === frame.sec && now.held && carrier.misses < 2 ? [before.box, now.box] : null;
 }
 
-/** `onEnd` gets each finished track: {path, seenAt, sightings, looks, misses}. */
+/**
+ * `onEnd` gets each finished track. Of its `looks`, `sightings` found it, the last `misses` did not,
+ * and `denials` did not although it was in plain view. `seenAt` is the last sighting's path index.
+ */
 export function createTracker(rules, onEnd) {
   let tracks = [];
   let history = [];
+  let suspended = [];
 
   // A detector often gives only a part of a plate, or both rows of one.
   function fit(followed, detected) {
     const [a, b] = [followed, detected].map(box => clipTo(box, history[0]));
     const nested = rules.matchParts ? Math.max(shareInside(a, b), shareInside(b, a)) : 0;
-    return Math.max(overlap(a, b), overlap(a, b) > 0.1 ? 0.45 * nested : 0);
+    return Math.max(overlap(a, b), overlap(a, b) > 0.2 ? 0.45 * nested : 0);
   }
+
+  const isInPlainView = track =>
+    track.path.at(-1).isSure && shareInside(boxOf(track), wholePicture(history[0])) > 0.9;
 
   function end(isOver) {
     const over = tracks.filter(isOver);
@@ -94,6 +105,17 @@ export function createTracker(rules, onEnd) {
     restart(track, velocity);
   }
 
+  // A cut ends a track, unless its object is soon plainly back: then it was a flash or a wiper.
+  function staysSuspended({track, points}, frame) {
+    points.push(track.follower.step(frame, {mustBeSure: true}));
+    if (points.at(-1).held) {
+      track.path.push(...points);
+      tracks.push(track);
+    } else if (frame.sec - points[0].sec < rules.lostSec) return true;
+    else onEnd(track);
+    return false;
+  }
+
   /** The track whose recent path a new object's own path runs into. */
   function trackMeeting(path, candidates) {
     const closeness = track => {
@@ -111,17 +133,16 @@ export function createTracker(rules, onEnd) {
   return {
     tracks: () => tracks,
 
-    /** After a cut only what is plainly still there goes on, in case it was a flash or a wiper. */
     advance(frame) {
       const kept = frame.startsShot ? [] : history;
       history = [frame, ...kept.filter(({sec}) => frame.sec - sec <= HISTORY_SEC)];
-      end(track => {
-        const point = track.follower.step(frame, rideOf(track, frame));
-        if (frame.startsShot && !point.isSure) return true;
-        track.path.push(point);
-        if (point.held) track.heldSec = frame.sec;
-        return isGone(point.box, frame, rules);
-      });
+      if (frame.startsShot) suspended.push(...tracks.splice(0).map(track => ({track, points: []})));
+      for (const track of tracks) {
+        track.path.push(track.follower.step(frame, {ride: rideOf(track, frame)}));
+      }
+      suspended = suspended.filter(one => staysSuspended(one, frame));
+      tracks.filter(isHeld).forEach(track => (track.heldSec = frame.sec));
+      end(track => isGone(boxOf(track), frame, rules));
     },
 
     /**
@@ -147,7 +168,13 @@ export function createTracker(rules, onEnd) {
         if (unmatched.delete(track)) {
           extend(track, found.box, back);
         } else {
-          track = {path: back.path, firstSeenSec: history[0].sec, sightings: 0, looks: 0};
+          track = {
+            path: back.path,
+            firstSeenSec: history[0].sec,
+            sightings: 0,
+            looks: 0,
+            denials: 0,
+          };
           restart(track, back.velocity);
           tracks.push(track);
         }
@@ -156,6 +183,7 @@ export function createTracker(rules, onEnd) {
       for (const track of [...unmatched].filter(wasLookedFor)) {
         track.looks++;
         track.misses++;
+        if (isInPlainView(track)) track.denials++;
       }
       const isLost = track =>
         history[0].sec - track.heldSec > (rideOf(track, history[0]) ? RIDE_SEC : rules.lostSec);
@@ -163,6 +191,7 @@ export function createTracker(rules, onEnd) {
       return detections.map(found => matches.get(found));
     },
 
-    endAll: () => end(() => true),
+    endAll: () =>
+      [...suspended.splice(0).map(({track}) => track), ...tracks.splice(0)].forEach(onEnd),
   };
 }

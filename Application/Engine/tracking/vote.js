@@ -1,7 +1,7 @@
 // Settles disagreements between frames.
 import {isChinesePlate, plateFormat, plateKey} from '../detection/plateGrammar.js';
 
-// The reader drops a blurred province far more often than it invents one.
+// On a coloured plate the reader drops a blurred province far more often than it invents one.
 const CHINESE_FAVOUR = 3;
 const OTHER_LENGTH_WEIGHT = 0.6;
 const SAME_PLATE_SHARE = 0.7;
@@ -48,8 +48,9 @@ export function voteText(readings) {
     other.textScore *
     align(other.text, text).agreed ** 2 *
     (other.text.length === text.length ? 1 : OTHER_LENGTH_WEIGHT);
-  const support = ({text}) =>
-    (isChinesePlate(text) ? CHINESE_FAVOUR : 1) * sum(readings.map(other => backing(text, other)));
+  const support = ({text, colour}) =>
+    (isChinesePlate(text) && colour !== 'white' ? CHINESE_FAVOUR : 1) *
+    sum(readings.map(other => backing(text, other)));
   const [lead] = [...readings].sort((a, b) => support(b) - support(a));
   const columns = [...lead.text].map((_, index) =>
     readings
