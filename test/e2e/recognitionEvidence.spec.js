@@ -1,7 +1,6 @@
 import {quotaMonth} from '@kerbsight/rules';
-import {unzipSync} from 'fflate';
 import {createHash} from 'node:crypto';
-import {readFile, writeFile} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import {expect, test} from '../support/fixtures.js';
 import {describeVideo} from '../support/patternVideo.js';
 import {chip, openDrive, SLOW} from '../support/recognitionFlow.js';
@@ -19,19 +18,22 @@ async function shareEvidence(page, phone) {
   await phone.button('Prepare the files').click();
   await phone.button('Copy the summary').click(SLOW);
   await expect(phone.text('These files are not blurred')).toBeVisible();
-  const download = page.waitForEvent('download', SLOW);
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
   await phone.button('Share all').click();
-  const {'summary.txt': packed, ...files} = unzipSync(
-    await readFile(await (await download).path()),
-  );
+  await expect.poll(() => downloads.length, SLOW).toBe(7);
+  const pathOf = name => test.info().outputPath(name);
+  await Promise.all(downloads.map(each => each.saveAs(pathOf(each.suggestedFilename()))));
+
+  const names = (await phone.events('shared')).map(({text}) => text);
   const [{text: summary}] = await phone.events('copied');
-  expect(Buffer.from(packed).toString()).toBe(summary);
-  for (const [name, bytes] of Object.entries(files)) {
+  expect(await readFile(pathOf(names.pop()), 'utf8')).toBe(summary);
+  for (const name of names) {
+    const bytes = await readFile(pathOf(name));
     const hash = createHash('sha256').update(bytes).digest('hex');
     expect(summary).toContain(`${name} (${bytes.length} bytes)\nSHA-256 ${hash}`);
-    await writeFile(test.info().outputPath(name), bytes);
   }
-  return {names: Object.keys(files), summary};
+  return {names, summary};
 }
 
 test('with no use left, recognition offers VIP but evidence is free and invents nothing', async ({

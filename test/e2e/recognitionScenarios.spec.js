@@ -3,6 +3,8 @@ import {analyseVideo} from '../../dev/engine/analyseVideo.js';
 import {driveVideo} from '../support/driveFiles.js';
 import {expect, test} from '../support/engineFixture.js';
 
+const SMALL = {width: 960, height: 540, fps: 10};
+
 // An innocent verdict must come from having seen the manoeuvre, not from having seen nothing.
 const LAWFUL_REASONS = {
   dashedChange: 'lawfulChange',
@@ -15,7 +17,9 @@ const LAWFUL_REASONS = {
 
 for (const [scenario, {label, verdict, eventSec}] of Object.entries(violationScenarios)) {
   test(`${label}: ${verdict}`, async ({engine}) => {
-    const {findings} = await analyseVideo(engine, await driveVideo({scenario}), ['vehicles']);
+    const {findings} = await analyseVideo(engine, await driveVideo({scenario, ...SMALL}), [
+      'vehicles',
+    ]);
     const accusations = findings.filter(({kind}) => kind !== 'none');
     if (verdict === 'none') {
       expect(accusations).toEqual([]);

@@ -82,6 +82,3 @@ export async function exportEvidence(
   }
   return files;
 }
-
-export const zipFiles = (client, entries, outputUri, options) =>
-  client.run('zipFiles', {entries, outputUri}, options);

@@ -1,7 +1,7 @@
 // What a vehicle did about one line of the road, from the readings of scene/laneReadings.js.
 // Offsets are in vehicle widths between its middle and the line, so the camera's own moves cancel.
 import {clamp} from '../../geometry.js';
-import {best, between, lengthSec, shareOf, splitWhere, sum} from '../numbers.js';
+import {best, between, lengthSec, median, shareOf, splitWhere, sum} from '../numbers.js';
 import {LOOKS_PER_SEC} from '../view.js';
 
 const CLEAR = 0.55;
@@ -54,14 +54,18 @@ const steadyRuns = readings =>
 
 /**
  * The side from which a vehicle came onto the line, or 0 if that was not seen. One that cuts in
- * from beside us is first seen whole when it is on the line; then it must go all the way over.
+ * from beside us is first seen whole when it is on the line; then it must go further over.
  */
 function startingSide(before, onLine, after) {
   if (before.length >= MIN_READINGS) return Math.sign(before.at(-1).offset);
-  if (after.length < MIN_READINGS) return 0;
-  const side = -Math.sign(after[0].offset);
-  const start = [...before, ...onLine].slice(0, MIN_READINGS);
-  return start.every(({offset}) => side * offset > OVER) ? side : 0;
+  const move = [...before, ...onLine, ...after];
+  const side = Math.sign(move[0].offset);
+  const offsets = move.map(({offset}) => side * offset);
+  const start = median(offsets.slice(0, MIN_READINGS));
+  const end = median(offsets.slice(-MIN_READINGS));
+  return Math.min(offsets[0], start) > OVER && end < -OVER && start - end >= CLEAR + OVER
+    ? side
+    : 0;
 }
 
 /** Each time the vehicle went over the line from one `side`. */

@@ -1,9 +1,9 @@
-import {exportEvidence, zipFiles} from '@kerbsight/engine/client/evidence.js';
+import {exportEvidence} from '@kerbsight/engine/client/evidence.js';
 import {clamp} from '@kerbsight/engine/geometry.js';
 import {listVehicles} from '@kerbsight/engine/violations/vehicles.js';
 import dayjs from 'dayjs';
-import {randomUUID} from 'expo-crypto';
 import {codedError} from '../codedError';
+import {newExportFolder} from '../exportFolder';
 import {loadSpeedTrack} from '../library/speedTrack';
 import {recordedAt} from '../library/trips';
 import {holdRecording, recordings} from '../libraryStore';
@@ -63,7 +63,7 @@ async function writeFiles(services, {recordingId, subject, range, maxBytes}, par
 
   const moment = locate(parts, times[1]);
   const at = recordedAt(moment.part.recording, moment.sec);
-  const folder = services.files.tempUri(randomUUID());
+  const folder = newExportFolder(services.files);
   const prefix = `${folder}/kerbsight-${at ? dayjs(at).format('YYYYMMDD-HHmmss') : 'evidence'}`;
   try {
     const files = await exportEvidence(
@@ -81,7 +81,6 @@ async function writeFiles(services, {recordingId, subject, range, maxBytes}, par
 /**
  * Writes the files of a report for a `range` of a recording's reel, at no use. `subject` is the
  * event: `{sec, fromSec, toSec, kind?, plateText?, trackId?}`. Resolves to `{files, summary, prefix}`.
- * The files stay until the next launch, as the app that receives them may read them late.
  */
 export async function prepareEvidence(services, request, options) {
   const segments = partsOf(reelOf(recordings.get(request.recordingId)), request.range);
@@ -99,13 +98,11 @@ export async function prepareEvidence(services, request, options) {
   }
 }
 
-/** The share sheet takes one file, so all of them go as a ZIP, with the summary. */
-export async function shareAll({engine, files, sharing}, evidence) {
+/** Opens one share sheet with all the files and the summary. */
+export async function shareAll({files, sharing}, evidence) {
   const summaryUri = `${evidence.prefix}-summary.txt`;
   await files.writeText(summaryUri, evidence.summary);
-  const entries = [...evidence.files, {uri: summaryUri, name: 'summary.txt'}];
-  await zipFiles(engine, entries, `${evidence.prefix}.zip`);
-  await sharing.share(`${evidence.prefix}.zip`);
+  await sharing.share(...evidence.files.map(({uri}) => uri), summaryUri);
 }
 
 /** Many portals' own apps pick only from the photo library. */

@@ -16,7 +16,7 @@ export const plateSchema = z.object({
  * The scan with `text` as the vehicle's number; with none, its chip goes. A number for a vehicle
  * whose plate was not read goes on the vehicle's own track.
  */
-export function withPlateText(scan, vehicle, text) {
+function withPlateText(scan, vehicle, text) {
   const carriers = vehicle.plates.length > 0 ? vehicle.plates : vehicle.tracks;
   const edit = track => ({
     ...track,

@@ -8,15 +8,20 @@ export const isViolation = result => result.kind !== 'none';
 /** Whether `trackId` is one of the vehicle's. A vehicle's own id can change when a plate is corrected. */
 export const ownsTrack = (vehicle, trackId) => vehicle.trackIds.includes(trackId);
 
-/** A clip's own results and those of its recording that fall inside it, newest first. */
-export const resultsOf = (clip, all = results.all()) =>
-  all
-    .filter(
-      ({clipId, sec}) =>
-        clipId === clip.id ||
-        (clipId === clip.recordingId && sec >= clip.startSec && sec <= clip.endSec),
-    )
+/**
+ * A clip's own results and those of its recording that fall inside it, newest first. That nothing
+ * was found in one part says nothing about another, so such a result stays with its part.
+ */
+export function resultsOf(clip, all) {
+  const holdsHere = result =>
+    clips.get(result.clipId)?.recordingId === clip.recordingId &&
+    (isViolation(result) || result.clipId === clip.recordingId) &&
+    result.sec >= clip.startSec &&
+    result.sec <= clip.endSec;
+  return all
+    .filter(result => result.clipId === clip.id || holdsHere(result))
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt) || a.sec - b.sec);
+}
 
 /** Judges one vehicle for one use, and stores what was found. Resolves to the results. */
 export function recogniseVehicle({engine}, {clip, scan, vehicle}, options) {
