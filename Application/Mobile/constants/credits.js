@@ -16,6 +16,7 @@ export const CREDITS = {
     {use: 'runtime', name: 'ONNX Runtime', licence: 'MIT'},
     {use: 'video', name: 'Mediabunny', licence: 'MPL-2.0'},
     {use: 'heic', name: 'libheif, libde265', licence: 'LGPL-3.0'},
+    {use: 'photos', name: 'jpeg-js, image-meta', licence: 'BSD-3-Clause, MIT'},
     {use: 'mapDrawing', name: 'MapLibre GL JS, PMTiles', licence: 'BSD-3-Clause'},
     {use: 'icons', name: 'Font Awesome Free', licence: 'CC BY 4.0, OFL 1.1'},
   ],
