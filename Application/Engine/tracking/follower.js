@@ -23,7 +23,7 @@ function regionAround(box, frame, [growthX, growthY]) {
   return pad(region, Math.max(0, least - region.w) / 2, Math.max(0, least - region.h) / 2);
 }
 
-function velocityBetween(from, to, seconds) {
+export function velocityBetween(from, to, seconds) {
   const [a, b] = [centre(from), centre(to)];
   return {
     x: (b.x - a.x) / seconds,
@@ -33,8 +33,8 @@ function velocityBetween(from, to, seconds) {
 }
 
 function advance(region, {x, y, zoom}, seconds) {
-  const growth = Math.exp(clamp(zoom * seconds, -MAX_ZOOM_PER_STEP, MAX_ZOOM_PER_STEP));
-  // What grows in the picture is coming nearer, and speeds up across it by as much.
+  // What grows in the picture is coming nearer, so it grows ever faster and speeds up by as much.
+  const growth = 1 / (2 - Math.exp(clamp(zoom * seconds, -MAX_ZOOM_PER_STEP, MAX_ZOOM_PER_STEP)));
   const travel = seconds * growth;
   return grow({...region, x: region.x + x * travel, y: region.y + y * travel}, growth);
 }

@@ -3,13 +3,12 @@ import {findPlates} from '../detection/findPlates.js';
 import {vehicleOf} from '../detection/judgePlate.js';
 import {byScore} from '../detection/merge.js';
 import {clipTo, overlap, shareInside} from '../geometry.js';
-import {isOverlay, withSighting} from './overlay.js';
-import {widenWhereUnsure} from './path.js';
+import {judgeTrack} from './judgeTrack.js';
+import {withSighting} from './overlay.js';
 import {planPlateLooks} from './plateLooks.js';
-import {readViews, withView} from './plateViews.js';
-import {samplesOf} from './samples.js';
+import {withView} from './plateViews.js';
 import {CLEAR_SCORE, surveyPlates} from './surveyPlates.js';
-import {beganEarlier, boxOf, createTracker} from './tracker.js';
+import {boxOf, createTracker} from './tracker.js';
 import {addVote} from './vote.js';
 
 const RULES = {
@@ -33,41 +32,6 @@ async function takeLook(picture, {region, scale, plate}) {
   if (plate) return found.filter(({box}) => overlap(box, boxOf(plate)) > 0.1).sort(byScore);
   // A vehicle shows one plate, so of its faint marks only the clearest are followed up.
   return found.sort(byScore).filter(({score}, rank) => rank < 2 || score >= CLEAR_SCORE);
-}
-
-/** A finished track as a fragment for `settlePlates`, or null if it is no plate. */
-async function judgeTrack(track, size) {
-  const {views, carriers = new Map(), sightings, looks, motion} = track;
-  const isStamp = isOverlay(motion, size);
-  const onVehicle = !isStamp && carriers.size > 0;
-  const {readings, isLikely, isDoubtful, all} = await readViews(
-    isStamp ? views.slice(0, 1) : views,
-    {onVehicle},
-  );
-  // A lamp or grille passes for text on one frame, and seldom again.
-  const isFluke = sightings < 3 && track.denials >= 2 * sightings;
-  const debug = {all, sightings, looks, isStamp};
-  if (globalThis.DBG)
-    {console.log(
-      JSON.stringify([
-        track.path[0].sec,
-        track.firstSeenSec,
-        track.path.at(-1).sec,
-        Object.values(motion.first.box).map(Math.round),
-        sightings,
-        looks,
-        isStamp,
-        onVehicle,
-        all.map(r =>
-          [r.sec, r.raw, r.textScore.toFixed(2), r.verdict[0], r.s.toFixed(1)].join('/'),
-        ),
-      ]),
-    );}
-  if (!isLikely && (!isDoubtful || isFluke)) return null;
-  const samples = samplesOf(widenWhereUnsure(track));
-  // Some dashcams stamp the owner's plate number on the picture: it is masked, but not listed.
-  if (isStamp) return {samples, carriers: new Map(), readings: [], debug};
-  return {samples, carriers, readings, isLikely, isLate: isLikely && beganEarlier(track), debug};
 }
 
 export function createPlateWatcher(vehicleTracker, size, job) {
@@ -101,7 +65,11 @@ export function createPlateWatcher(vehicleTracker, size, job) {
       track.views = withView(track.views ?? [], picture(), found[index], frame.sec);
       track.motion = withSighting(track.motion, {box, vehicleBox: vehicle?.box});
       track.carrier = vehicle?.track;
+      track.underRider ||= Boolean(surveyed?.some(text => text.underRider && isSame(text, {box})));
       if (!vehicle) return;
+      if (track.rejoinedSec === frame.sec && found[index].score >= CLEAR_SCORE) {
+        track.rejoinViews = withView(track.rejoinViews ?? [], picture(), found[index], frame.sec);
+      }
       vehicle.track.hasPlate = true;
       track.carriers = addVote(track.carriers, vehicle.track.id);
     });

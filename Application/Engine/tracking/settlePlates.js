@@ -3,7 +3,7 @@ import {isChinesePlate} from '../detection/plateGrammar.js';
 import {plateMerit} from '../detection/plateMerit.js';
 import {agreement, gapBetween, joinSamples, leadInWith} from './fragments.js';
 import {roundSec} from './samples.js';
-import {addVote, isSimilarText, voteText, winner} from './vote.js';
+import {addVote, isSimilarText, voteColour, voteText, winner} from './vote.js';
 
 // A fragment this soon after another continues its track; one within RETURN_SEC shares its text.
 const JOIN_SEC = 1;
@@ -67,7 +67,7 @@ function joinVehicles(vehicles, plates) {
 function wordingOf({readings, appearances}) {
   const pooled = appearances.flatMap(plate => plate.readings);
   const {text, confidence = 0} = vote(pooled);
-  const colour = winner(pooled.map(reading => [reading.colour, reading.textScore]));
+  const colour = voteColour(pooled);
   // These are more often a fleet number, or the legible end of a plate, than a whole one.
   const looksPartial = !/[A-Z]/.test(text) || (colour === 'blue' && !isChinesePlate(text));
   if (confidence < (looksPartial ? SURE_CONFIDENCE : MIN_CONFIDENCE)) return null;

@@ -29,13 +29,16 @@ export async function surveyPlates(picture, turn, finding) {
   const search = (region, size) =>
     findPlates(picture, {region, scale: Math.min(scaleFor(region, size), MAX_ZOOM)});
   const passes = turn ? [TURNS[turn % TURNS.length]] : [TURNS[0], NEAR];
-  const searchRiders = objects =>
-    Promise.all(underRiders(objects, picture).map(region => search(region, RIDERS.size)));
-  const found = await Promise.all([
+  const underfoot = finding.then(objects => underRiders(objects, picture));
+  const searchAll = regions => Promise.all(regions.map(region => search(region, RIDERS.size)));
+  const [mounts, ...found] = await Promise.all([
+    underfoot,
+    turn % 2 ? underfoot.then(searchAll) : [],
     ...passes.map(({share, size}) => search(grow(wholePicture(picture), share), size)),
-    turn % 2 ? finding.then(searchRiders) : [],
   ]);
   const ranked = found.flat(2).sort(byScore);
   const clearCount = ranked.filter(({score}) => score >= CLEAR_SCORE).length;
-  return ranked.slice(0, clearCount + (turn ? 0 : FAINT_COUNT));
+  return ranked
+    .slice(0, clearCount + (turn ? 0 : FAINT_COUNT))
+    .map(text => ({...text, underRider: mounts.some(mount => shareInside(text.box, mount) > 0.7)}));
 }

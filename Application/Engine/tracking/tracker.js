@@ -1,6 +1,6 @@
 // Keeps the tracks of one kind of object: follows them on every frame, and ties detections to them.
 import {blend, clipTo, overlap, shareInside, union, wholePicture} from '../geometry.js';
-import {createFollower} from './follower.js';
+import {createFollower, velocityBetween} from './follower.js';
 import {bendTo, followThrough, isGone, reconcile} from './path.js';
 import {thin} from './samples.js';
 
@@ -99,10 +99,13 @@ export function createTracker(rules, onEnd) {
       track.path.push(...bendTo(unseen, settle(followed, detected)));
       return restart(track, track.follower.velocity());
     }
-    const {path, velocity} = back ?? followBack(detected, history.slice(0, unseen.length));
+    const {path} = back ?? followBack(detected, history.slice(0, unseen.length));
     const backwards = unseen.map((_, index) => path.at(index - unseen.length) ?? {held: false});
     track.path.push(...(unseen.length > 1 ? reconcile(unseen, backwards, rules) : backwards));
-    restart(track, velocity);
+    const now = track.path.at(-1);
+    const before = path.at(-2)?.held ? path.at(-2) : track.path.at(-2);
+    restart(track, velocityBetween(before.box, now.box, now.sec - before.sec));
+    track.rejoinedSec = now.sec;
   }
 
   // A cut ends a track, unless its object is soon plainly back: then it was a flash or a wiper.

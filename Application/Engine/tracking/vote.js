@@ -18,6 +18,9 @@ export function winner(votes) {
   return [...totals].sort((a, b) => b[1] - a[1])[0]?.[0];
 }
 
+export const voteColour = readings =>
+  winner(readings.map(({colour, textScore}) => [colour, textScore]));
+
 /** The shift of `text` along `target` at which most characters agree, and how many do. */
 function align(text, target) {
   const [a, b] = [plateKey(text), plateKey(target)];
@@ -48,9 +51,9 @@ export function voteText(readings) {
     other.textScore *
     align(other.text, text).agreed ** 2 *
     (other.text.length === text.length ? 1 : OTHER_LENGTH_WEIGHT);
-  const support = ({text, colour}) =>
-    (isChinesePlate(text) && colour !== 'white' ? CHINESE_FAVOUR : 1) *
-    sum(readings.map(other => backing(text, other)));
+  const favour = ['white', 'black'].includes(voteColour(readings)) ? 1 : CHINESE_FAVOUR;
+  const support = ({text}) =>
+    (isChinesePlate(text) ? favour : 1) * sum(readings.map(other => backing(text, other)));
   const [lead] = [...readings].sort((a, b) => support(b) - support(a));
   const columns = [...lead.text].map((_, index) =>
     readings
