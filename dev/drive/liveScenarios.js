@@ -13,7 +13,7 @@ const kerbside = (label, peopleAt) => ({
   durationSec: 24,
   at: sec => ({
     own: {x: 0, z: 0},
-    vehicles: [{...CARS.red, x: -0.9, z: 15}],
+    vehicles: [{...CARS.red, x: -0.1, z: 15}],
     people: peopleAt(sec),
   }),
 });

@@ -14,6 +14,8 @@ const RATE_SEC = 0.5;
 // The earlier alert wants growth to rise this much from each RATE_SEC to the next. A car 30 m ahead
 // gives 0.05 when it brakes at 0.3 g; closing at a constant speed gives 0.01.
 const SHARP_RISE = 0.03;
+// Braking makes growth rise evenly. A wiper's smear makes it jump.
+const MAX_RISE_RATIO = 2.5;
 const KEPT_SEC = STEADY_SEC + RATE_SEC + MAX_GAP_SEC;
 const ROUNDING_SEC = 1e-3;
 
@@ -33,13 +35,13 @@ function heightAt(samples, sec) {
   return a.height * (b.height / a.height) ** ((sec - a.sec) / (b.sec - a.sec));
 }
 
-/** The share by which the height grew in a second, around `agoSec` before the last sample. */
+/** The rate of growth around `agoSec` before the last sample: one over the time to collision. */
 function growthAround(samples, agoSec) {
   const now = samples.at(-1).sec;
   const from = Math.max(samples[0].sec, now - agoSec - RATE_SEC / 2);
   const to = Math.min(now, now - agoSec + RATE_SEC / 2);
   if (to - from < RATE_SEC / 3) return 0;
-  return (heightAt(samples, to) / heightAt(samples, from)) ** (1 / (to - from)) - 1;
+  return Math.log(heightAt(samples, to) / heightAt(samples, from)) / (to - from);
 }
 
 function growsSteadily(samples) {
@@ -51,8 +53,10 @@ function growsSteadily(samples) {
 
 function growsEverFaster(samples) {
   const [last, middle, first] = [0.5, 1.5, 2.5].map(ago => growthAround(samples, ago * RATE_SEC));
-  const isRising = last - middle > SHARP_RISE && middle - first > SHARP_RISE;
-  return isRising && first > 0 && middle > ALERT_GROWTH / 2 && last > ALERT_GROWTH;
+  const [rise, earlierRise] = [last - middle, middle - first];
+  const isRising = Math.min(rise, earlierRise) > SHARP_RISE && rise < MAX_RISE_RATIO * earlierRise;
+  const byNow = last + rise / 2;
+  return isRising && first > 0 && byNow > ALERT_GROWTH;
 }
 
 function withSighting({leadId, samples}, lead, sec) {

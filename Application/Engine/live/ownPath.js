@@ -14,8 +14,7 @@ const LEAST_HEIGHT = 0.027;
 // The rest are in vehicle widths. The middle of the next lane is about 1.9 away.
 const BEND_DOUBT = 0.3;
 const PATH_REACH = 0.7;
-const COURSE_REACH = 0.6;
-const MAX_COURSE_DOUBT = 0.7;
+const COURSE_REACH = 0.85;
 const MAX_COURSE_SLIDE = 0.85;
 // Another vehicle takes over only when it is better placed by this much, as that restarts the timer.
 const LEAD_LOYALTY = 0.3;
@@ -59,8 +58,7 @@ function locate(track, ahead, size) {
   const doubt = weight ** -0.5;
   const isOnCourse =
     track.box.h > LEAST_HEIGHT * longSide(size) &&
-    offset < COURSE_REACH &&
-    doubt < MAX_COURSE_DOUBT &&
+    offset + doubt < COURSE_REACH &&
     Math.abs(bySlide) < MAX_COURSE_SLIDE;
   return {track, growth, offset, doubt, isOnCourse};
 }

@@ -8,17 +8,19 @@ import {MAX_GAP_SEC} from './alert.js';
 const BODY = [0.85, 0.85];
 const SAME_VEHICLE_OVERLAP = 0.3;
 const WELL_PLACED_OVERLAP = 0.75;
-const TWIN_OVERLAP = 0.6;
+const TWIN_OVERLAP = 0.5;
 const UNCONFIRMED_SEC = 1.9;
 const FRESH_SEC = 0.8;
 const MAX_GROWTH_EXCESS = 1.3;
 const HISTORY_SEC = 1.6;
+// No vehicle's size leaps this far from its trend in one step: something has passed in front of it.
+const LEAP = {share: 0.05, perSec: 0.15};
 
 let lastId = 0;
 
-function place(track, frame, box) {
-  const velocity = track.follower?.velocity();
-  Object.assign(track, {box, follower: createFollower(frame, box, {context: BODY, velocity})});
+function place(track, frame, box, velocity = track.follower?.velocity()) {
+  const follower = createFollower(frame, box, {context: BODY, velocity});
+  Object.assign(track, {box, follower, seenIn: frame});
 }
 
 /** `x` and `height` add up the vehicle's own changes, so that refitting its box is not motion. */
@@ -28,6 +30,20 @@ function move(track, sec, box) {
   const height = (last.height * box.h) / track.box.h;
   track.history = [...track.history.filter(old => sec - old.sec <= HISTORY_SEC), {sec, x, height}];
   Object.assign(track, {box, seenSec: sec});
+}
+
+function carryInto(frame, track) {
+  const seconds = frame.sec - track.seenSec;
+  const velocity = track.follower.velocity();
+  const {box, held} = track.follower.step(frame);
+  const trend = velocity.zoom * seconds;
+  const surprise = Math.abs(Math.log(box.h / track.box.h) - trend) - Math.abs(trend);
+  const leapt = track.history.length > 1 && surprise > LEAP.share + LEAP.perSec * seconds;
+  track.guess = leapt ? track.box : box;
+  if (held && !leapt) {
+    move(track, frame.sec, box);
+    track.seenIn = frame;
+  } else place(track, track.seenIn, track.box, velocity);
 }
 
 function confirm(track, frame, {box, label, isCut}) {
@@ -80,11 +96,7 @@ export function createVehicleTracks() {
         tracks.some(older => older.id < track.id && overlap(older.box, track.box) > TWIN_OVERLAP);
       tracks = tracks.filter(isAlive);
       tracks = tracks.filter(track => !isTwin(track));
-      for (const track of tracks) {
-        const {box, held} = track.follower.step(frame);
-        track.guess = box;
-        if (held) move(track, frame.sec, box);
-      }
+      tracks.forEach(track => carryInto(frame, track));
     },
 
     /** Takes in what the detector found in that frame. A box that `isCut` only confirms a track. */

@@ -24,7 +24,7 @@ const evenFrames = (gapSec, fromSec = 0) =>
 const growing =
   (share, fromSec = 0, toSec = Infinity) =>
   ({sec}) => ({
-    height: 40 * (1 + share) ** Math.max(0, Math.min(sec, toSec) - fromSec),
+    height: 40 * Math.exp(share * Math.max(0, Math.min(sec, toSec) - fromSec)),
   });
 
 function alertsOf(all, leadAt, {fixAt = sec => ({sec, kmh: 40}), early} = {}) {
@@ -56,7 +56,7 @@ test('growth that begins between two 300 ms pictures alerts within 2 s', () => {
 test('growth that is too slow, too brief or off our course raises nothing', () => {
   forAnyFrames(all => {
     assert.deepEqual(alertsOf(all, growing(0.14)), []);
-    assert.deepEqual(alertsOf(all, growing(0.25, 3, 4.2)), []);
+    assert.deepEqual(alertsOf(all, growing(0.22, 3, 4.2)), []);
     assert.deepEqual(
       alertsOf(all, frame => ({...growing(0.5)(frame), isOnCourse: false})),
       [],

@@ -37,7 +37,7 @@ test('queues, parked and oncoming cars raise nothing, on the straight or round a
     oncoming: {x: -3.3, speed: 25, spacing: 60, first: 70},
   };
   for (const [name, row] of Object.entries(rows)) {
-    for (const road of [{}, {radius: 150}, {radius: 400, askew: 35, painted: true}]) {
+    for (const road of [{askew: 35}, {radius: 150}, {radius: 400, askew: 35, painted: true}]) {
       const {alerts} = await driveRig(rowOfCars(row), {...road, early: true, fps: 4, seconds: 5});
       assert.deepEqual(alerts, [], `${name} ${JSON.stringify(road)}`);
     }

@@ -36,14 +36,14 @@ function score(runs) {
   return result;
 }
 
-export default async function warning({dir, quick}) {
+export default async function warning({dir, quick, variants = Object.keys(VARIANTS)}) {
   const clips = labelledFiles(dir, 'drives').filter(
     clip => isScored(clip) && (!quick || clip.durationSec <= QUICK_SEC),
   );
   if (clips.length === 0) return null;
   return withEngine({workers: 1}, async (engine, scratch) => {
     const figures = {};
-    for (const name of quick ? ['original'] : Object.keys(VARIANTS)) {
+    for (const name of quick ? ['original'] : variants) {
       const {filter, ...options} = VARIANTS[name];
       const runs = [];
       for (const clip of clips) {

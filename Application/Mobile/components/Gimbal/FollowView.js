@@ -66,14 +66,16 @@ export default function FollowView() {
             onChange={follow.setKind}
             style={styles.kinds}
           />
-          <Button
-            title={t(following ? 'gimbal.stop' : 'gimbal.start')}
-            icon={following ? 'stop' : 'crosshairs'}
-            variant={following ? 'danger' : 'primary'}
-            disabled={link !== 'connected'}
-            onPress={following ? follow.stop : follow.start}
-            style={styles.start}
-          />
+          <View style={styles.backing}>
+            <Button
+              title={t(following ? 'gimbal.stop' : 'gimbal.start')}
+              icon={following ? 'stop' : 'crosshairs'}
+              variant={following ? 'danger' : 'primary'}
+              disabled={link !== 'connected'}
+              onPress={following ? follow.stop : follow.start}
+              style={styles.start}
+            />
+          </View>
         </View>
       </SafeAreaView>
       {isAdjusting && <SteeringDialog onClose={() => setIsAdjusting(false)} />}
@@ -87,5 +89,7 @@ const styles = StyleSheet.create({
   foot: {gap: space.md, marginTop: 'auto', pointerEvents: 'box-none'},
   across: {alignItems: 'flex-end', flexDirection: 'row', justifyContent: 'space-between'},
   kinds: {flexShrink: 1, justifyContent: 'center'},
+  // A disabled button is see-through.
+  backing: {backgroundColor: colors.card, borderRadius: radius.pill},
   start: {borderRadius: radius.pill, minHeight: target.driving, minWidth: 200},
 });

@@ -46,7 +46,7 @@ export default function ApproachMeter({growth, isBlind}) {
 }
 
 const styles = StyleSheet.create({
-  meter: {...surface, flex: 1, gap: 2, justifyContent: 'center', maxWidth: 290, padding: space.md},
+  meter: {...surface, flex: 1, gap: 2, justifyContent: 'center', padding: space.md},
   bars: {flexDirection: 'row', gap: 3, marginTop: space.xs},
   bar: {backgroundColor: colors.border, borderRadius: 3, flex: 1, height: 14},
 });

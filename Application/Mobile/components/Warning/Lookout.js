@@ -2,7 +2,7 @@ import {MIN_KMH} from '@kerbsight/engine/live/alert.js';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {colors, radius, space} from '../../constants/theme';
 import Banner from '../Common/Banner';
@@ -30,12 +30,15 @@ function statusOf(pace, suspended) {
 export default function Lookout() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {width, height} = useWindowDimensions();
+  const landscape = width > height;
   const fix = useFix();
   const [pace, setPace] = useState('starting');
   const {analyse, seen, isAlerting, suspended} = useWarning(fix);
   const status = statusOf(pace, suspended);
   const lead = pace === 'live' ? seen?.lead : null;
   const growth = lead ? seen.growth : null;
+  const disclaimer = <Banner text={t('warning.disclaimer')} style={styles.disclaimer} />;
   useDrivingScreen();
   useSpokenFault(useIsInFront() && status.name === 'blind' && !suspended);
 
@@ -75,9 +78,10 @@ export default function Lookout() {
         )}
         <View style={styles.foot}>
           <Speed fix={fix} />
+          {landscape && <View style={styles.between}>{disclaimer}</View>}
           <ApproachMeter growth={growth} isBlind={pace !== 'live'} />
         </View>
-        <Banner text={t('warning.disclaimer')} style={styles.disclaimer} />
+        {!landscape && disclaimer}
       </SafeAreaView>
       {isAlerting && <AlertCover />}
     </View>
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
   outline: {borderRadius: radius.sm, borderWidth: 3},
   overlay: {flex: 1, gap: space.sm, padding: space.lg},
   notice: {alignSelf: 'center', maxWidth: 440, width: '100%'},
-  foot: {flexDirection: 'row', gap: space.sm, justifyContent: 'space-between', marginTop: 'auto'},
+  foot: {flexDirection: 'row', gap: space.sm, marginTop: 'auto'},
+  between: {flex: 2, justifyContent: 'flex-end'},
   disclaimer: {paddingVertical: space.sm},
 });

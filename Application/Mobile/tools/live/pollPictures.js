@@ -3,6 +3,7 @@
 const LEAST_GAP_MS = 66;
 const CAMERA_PATIENCE_MS = 3000;
 const STALLED_MS = 1500;
+const ENGINE_START_MS = 20_000;
 // Pictures are too slow to judge when two of the last five gaps are longer than this.
 const SLOW_GAP_MS = 700;
 const JUDGED_GAPS = 5;
@@ -23,7 +24,7 @@ export function pollPictures({files}, camera, {analyse, onPace, onCameraFault}) 
   let waiting = null;
   let isBusy = false;
   let times = null;
-  let stallTimer;
+  let stallTimer = setTimeout(() => onPace('stalled'), ENGINE_START_MS);
   let cameraTimer;
 
   // What cannot be deleted now goes with removeStrayPictures.

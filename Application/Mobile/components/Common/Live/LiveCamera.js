@@ -4,7 +4,13 @@ import {pollPictures} from '../../../tools/live/pollPictures';
 import {useServices} from '../../../tools/ServicesContext';
 import useIsInFront from './useIsInFront';
 
+const OPENING_PATIENCE_MS = 8000;
 const REOPEN_MS = 1500;
+
+function after(ms, run) {
+  const timer = setTimeout(run, ms);
+  return () => clearTimeout(timer);
+}
 
 function OpenCamera({onPicture, onPace, onReopen}) {
   const services = useServices();
@@ -15,11 +21,10 @@ function OpenCamera({onPicture, onPace, onReopen}) {
   const reopen = useEffectEvent(onReopen);
 
   useEffect(() => {
-    if (state === 'opening') return undefined;
+    if (state === 'opening') return after(OPENING_PATIENCE_MS, () => setState('failed'));
     if (state === 'failed') {
       report('noCamera');
-      const timer = setTimeout(() => reopen(), REOPEN_MS);
-      return () => clearTimeout(timer);
+      return after(REOPEN_MS, () => reopen());
     }
     const stop = pollPictures(
       services,
