@@ -15,6 +15,7 @@ function areNeighbours(a, b) {
 
 function stripesIn(ridges) {
   const wide = ridges.filter(({width}) => width >= MIN_STRIPE_WIDTH);
+  if (wide.length < MIN_STRIPES) return [];
   const runs = splitWhere(wide, (a, b) => !areNeighbours(a, b));
   const run = best(runs, ({length}) => length) ?? [];
   const gaps = run.slice(1).map((ridge, index) => ridge.centre - run[index].centre);

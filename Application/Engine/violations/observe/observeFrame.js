@@ -36,7 +36,7 @@ function scanColumns({levels, width, height, top}, isClear) {
     const x = step * ACROSS.pitch;
     for (let y = top; y < height; y++) column[y - top] = levels[y * width + x];
     return findRidges(column, x, ACROSS.widths)
-      .map(ridge => Object.assign(ridge, {centre: ridge.centre + top}))
+      .map(ridge => ({...ridge, centre: ridge.centre + top}))
       .filter(ridge => isClear({x, y: ridge.centre}));
   });
 }

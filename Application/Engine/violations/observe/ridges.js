@@ -6,28 +6,43 @@ const CONTRAST = {share: 0.16, least: 11, ample: 22};
 // Running totals of the profile at hand; kept, since a frame has hundreds of profiles.
 let sums = new Int32Array(0);
 
-function findPeaks(totals, length, width) {
+function addPeaks(peaks, totals, length, width) {
   const gap = width >> 1;
   const side = Math.max(3, gap);
-  const step = Math.max(1, width >> 2);
-  const [perSide, perWidth] = [1 / side, 1 / width];
-  const peaks = [];
+  const step = width > 4 ? width >> 2 : gap;
+  const least = CONTRAST.least * width * side;
+  const last = length - width - gap - side;
   let peak = null;
-  for (let from = gap + side; from + width + gap + side <= length; from += step) {
+  for (let from = gap + side; from <= last; from += step) {
     const to = from + width;
+    const inside = totals[to] - totals[from];
     const before = totals[from - gap] - totals[from - gap - side];
-    const after = totals[to + gap + side] - totals[to + gap];
-    const road = (before > after ? before : after) * perSide;
-    const contrast = (totals[to] - totals[from]) * perWidth - road;
-    if (contrast < CONTRAST.least || contrast < Math.min(CONTRAST.ample, CONTRAST.share * road)) {
+    // Nearly all of a road fails here, in whole numbers and on one side alone.
+    if (inside * side - before * width < least) {
       peak = null;
-    } else if (!peak || contrast > peak.contrast) {
-      if (peak) peaks.pop();
+      continue;
+    }
+    const road = Math.max(before, totals[to + gap + side] - totals[to + gap]) / side;
+    const contrast = inside / width - road;
+    if (contrast < Math.max(CONTRAST.least, Math.min(CONTRAST.ample, CONTRAST.share * road))) {
+      peak = null;
+    } else if (!peak) {
       peak = {from, to, road, contrast};
       peaks.push(peak);
+    } else if (contrast > peak.contrast) {
+      peak.from = from;
+      peak.to = to;
+      peak.road = road;
+      peak.contrast = contrast;
     }
   }
-  return peaks;
+}
+
+function overlapsAny(ridges, {from, to}) {
+  for (const {centre, width} of ridges) {
+    if (Math.abs(2 * centre - from - to) < width + to - from) return true;
+  }
+  return false;
 }
 
 /**
@@ -37,15 +52,19 @@ function findPeaks(totals, length, width) {
 export function findRidges(profile, at, widths) {
   const {length} = profile;
   if (sums.length <= length) sums = new Int32Array(length + 1);
-  for (let index = 0; index < length; index++) sums[index + 1] = sums[index] + profile[index];
+  const totals = sums;
+  for (let index = 0, total = 0; index < length; index++) {
+    total += profile[index];
+    totals[index + 1] = total;
+  }
 
-  const peaks = widths.flatMap(width => findPeaks(sums, length, width));
+  const peaks = [];
+  for (const width of widths) addPeaks(peaks, totals, length, width);
   const ridges = [];
   for (const peak of peaks.sort((a, b) => b.contrast - a.contrast)) {
+    if (overlapsAny(ridges, peak)) continue;
     let {from, to} = peak;
     const reach = to - from;
-    const overlaps = ridge => Math.abs(2 * ridge.centre - from - to) < ridge.width + reach;
-    if (ridges.some(overlaps)) continue;
     const halfway = peak.road + peak.contrast / 2;
     while (from > peak.from - reach && profile[from - 1] > halfway) from--;
     while (to < peak.to + reach && profile[to] > halfway) to++;
