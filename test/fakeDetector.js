@@ -50,7 +50,10 @@ export function createFakeDetector({durationSec = 10, failWith} = {}) {
       job(samplesOf(box, [fromSec, toSec]), options),
     watchRoad(_uri, _params, options) {
       const {id, box} = FOUND.vehicles;
-      return job({...FAKE_SIZE, lead: {id, box, height: box.h, isOnCourse: true}}, options);
+      return job(
+        {...FAKE_SIZE, lead: {id, box, height: box.h, isLikely: true, isOnCourse: true}},
+        options,
+      );
     },
     findTargets: (_uri, {kind}, options) =>
       job({...FAKE_SIZE, boxes: [FOUND[`${kind}s`].box]}, options),

@@ -74,7 +74,10 @@ test('below 20 km/h and on a stale fix it says "GPS weak" and stays silent', asy
 test('queues on both sides raise nothing, in landscape too', async ({page, phone}) => {
   await page.setViewportSize({width: 780, height: 390});
   await openLive(page, phone, TILE, {camera: {scenario: 'passingQueue'}});
-  await watchFor(page, 5);
+  for (let picture = 0; picture < 18; picture++) {
+    await watchFor(page, 0.3);
+    expect(await page.getByRole('meter').textContent()).not.toContain('Closing fast');
+  }
   await expect(status(page)).toHaveText('Watching');
   expect(await phone.events('spoken')).toEqual([]);
 });

@@ -13,6 +13,8 @@ const WITNESSES = {
   paint: {first: 0.04, least: 0.015, kept: 30},
   vehicles: {first: 0.2, least: 0.03, kept: 300},
 };
+// A vote farther than this share of the width from the middle comes from crossing traffic or a turn.
+const MAX_ASKEW = 0.3;
 const KEPT_HORIZONS = 300;
 // The horizon crosses a car about this far down, seen from a windscreen.
 const HORIZON_DEPTH = 0.25;
@@ -43,6 +45,7 @@ export function createHeading(size) {
   const votes = {paint: [], vehicles: []};
   let horizons = [size.height / 2];
   const vote = (witness, x) => {
+    if (x === null || Math.abs(x / size.width - 0.5) > MAX_ASKEW) return;
     votes[witness] = [...votes[witness].slice(1 - WITNESSES[witness].kept), x];
   };
 
@@ -58,13 +61,12 @@ export function createHeading(size) {
     /** `originX` is where the vehicle would be if it were far away, if that can be told. */
     learnFromVehicle(box, originX) {
       horizons = [...horizons.slice(1 - KEPT_HORIZONS), box.y + HORIZON_DEPTH * box.h];
-      if (originX !== null) vote('vehicles', originX);
+      vote('vehicles', originX);
     },
 
     /** Reads the paint of a grey frame, outside the vehicles' `boxes`. */
     learnFromPaint(frame, boxes) {
-      const x = whereLinesMeet(frame, boxes, median(horizons));
-      if (x !== null) vote('paint', x);
+      vote('paint', whereLinesMeet(frame, boxes, median(horizons)));
     },
 
     /** {x, y, doubt}, in pixels. */

@@ -7,13 +7,15 @@ import {centre, clamp} from '../geometry.js';
 import {ALERT_GROWTH} from './alert.js';
 import {longSide} from './heading.js';
 
-// Doubts are standard deviations. These two are shares of the picture's longer side.
+// Doubts are standard deviations. These three are shares of the picture's longer side.
 const STEERING_DOUBT = 0.012;
 // A car at 45 m. Any smaller, and its growth is lost in the picture's grain.
 const LEAST_HEIGHT = 0.027;
+// A vehicle this far from straight ahead is alongside, where its box is mostly flank.
+const ALONGSIDE = 0.25;
 // The rest are in vehicle widths. The middle of the next lane is about 1.9 away.
 const BEND_DOUBT = 0.3;
-const PATH_REACH = 0.7;
+const PATH_REACH = 0.6;
 const COURSE_REACH = 0.85;
 const MAX_COURSE_SLIDE = 0.85;
 // Another vehicle takes over only when it is better placed by this much, as that restarts the timer.
@@ -56,16 +58,16 @@ function locate(track, ahead, size) {
   const weight = placeWeight + slideWeight;
   const offset = Math.abs(byPlace * placeWeight + bySlide * slideWeight) / weight;
   const doubt = weight ** -0.5;
+  const isSure = offset + doubt < COURSE_REACH;
   const isOnCourse =
-    track.box.h > LEAST_HEIGHT * longSide(size) &&
-    offset + doubt < COURSE_REACH &&
-    Math.abs(bySlide) < MAX_COURSE_SLIDE;
-  return {track, growth, offset, doubt, isOnCourse};
+    track.box.h > LEAST_HEIGHT * longSide(size) && isSure && Math.abs(bySlide) < MAX_COURSE_SLIDE;
+  return {track, growth, offset, doubt, isLikely: offset < PATH_REACH, isSure, isOnCourse};
 }
 
 /**
- * The track most surely in our path, as {track, growth, isOnCourse}, or undefined. It may be the lead while
- * it is too far to be certain; `isOnCourse` says that it has become so.
+ * The track most surely in our path, as {track, growth, isLikely, isSure, isOnCourse}, or undefined.
+ * One that is too far to tell is already the lead, so that its timer runs. The three flags are
+ * rising degrees of certainty, and an alert needs the last.
  */
 export function chooseLead(tracks, {sec, ahead, size, leadId}) {
   const worstCase = ({track, growth, offset, doubt}) =>
@@ -75,6 +77,7 @@ export function chooseLead(tracks, {sec, ahead, size, leadId}) {
     STALENESS * Math.max(0, sec - track.confirmedSec - 1) -
     (track.id === leadId ? LEAD_LOYALTY : 0);
   return tracks
+    .filter(({box}) => Math.abs(centre(box).x - ahead.x) < ALONGSIDE * longSide(size))
     .map(track => locate(track, ahead, size))
     .filter(({offset, doubt}) => offset < PATH_REACH + doubt)
     .sort((a, b) => worstCase(a) - worstCase(b))[0];

@@ -9,12 +9,14 @@ import {createVehicleTracks, isCorroborated} from './vehicleTracks.js';
 // cost. Their sides, and their `drop` below the horizon, are shares of the picture's longer side.
 const NEAR = {w: 0.6, h: 0.5, drop: 0.03, size: 192};
 const FAR = {w: 0.32, h: 0.18, drop: 0.015, size: 224};
+const LANE = {w: 0.16, h: 0.12, drop: 0.015, size: 128};
 // Shorter finds a new vehicle sooner, and warms the phone more.
 const LOOK_EVERY_SEC = 0.28;
 // A lead that has grown by this much of late gets every look.
 const CLOSING_GROWTH = 1.1;
-const FAR_MARGIN = 1.4;
-const PAINT_EVERY_SEC = 0.55;
+const FIT_MARGIN = 1.4;
+// Paint is read often at first, and then each time a little later.
+const PAINT_GAP_SEC = {first: 0.4, growth: 1.3, most: 2};
 const WINDOW_GRID = 16;
 const EDGE_PIXELS = 3;
 
@@ -27,26 +29,35 @@ function regionOf({w, h, drop}, ahead, size) {
 
 /**
  * `step(frame, findObjects)` takes a grey frame of `size` and the detector for that picture. It
- * resolves to the lead, {id, box, height, isOnCourse}, or null. `height` is for telling growth, and
- * is null while the vehicle is hidden.
+ * resolves to the lead, {id, box, height, isLikely, isOnCourse}, or null. `height` is for telling
+ * growth, and is null while the vehicle is hidden.
  */
 export function createRoadWatcher(size) {
   const tracks = createVehicleTracks();
   const heading = createHeading(size);
-  let lastLook = {sec: -Infinity, window: FAR};
-  let paintSec = -Infinity;
+  let turn = {sec: -Infinity, wasNear: false};
+  let paint = {sec: -Infinity, gapSec: PAINT_GAP_SEC.first};
   let lead;
 
-  const windowOf = ({guess}) =>
-    shareInside(grow(guess, FAR_MARGIN), regionOf(FAR, heading.ahead(), size)) > 0.99 ? FAR : NEAR;
+  const fits = ({guess}, window) =>
+    shareInside(grow(guess, FIT_MARGIN), regionOf(window, heading.ahead(), size)) > 0.99;
+  const windowOf = track => (fits(track, FAR) ? FAR : NEAR);
 
-  function windowsDue(sec) {
-    const sinceSec = Math.abs(sec - lastLook.sec);
-    if (sinceSec > MAX_GAP_SEC + LOOK_EVERY_SEC) return [NEAR, FAR];
-    if (lead && lead.track.seenSec < sec) return [windowOf(lead.track)];
-    if (sinceSec < LOOK_EVERY_SEC) return [];
-    if (lead?.growth > CLOSING_GROWTH) return [windowOf(lead.track)];
-    return [lastLook.window === FAR ? NEAR : FAR];
+  /** What lies beyond a sure lead does not matter, so the far turn only keeps that in sight. */
+  function farTurn() {
+    if (!lead?.isSure) return [FAR];
+    return [LANE, FAR].filter(window => fits(lead.track, window)).slice(0, 1);
+  }
+
+  function takeTurn(sec) {
+    const sinceSec = Math.abs(sec - turn.sec);
+    const isHidden = lead && lead.track.seenSec < sec;
+    if (sinceSec < LOOK_EVERY_SEC && !isHidden) return [];
+    let windows = turn.wasNear ? farTurn() : [NEAR];
+    if (isHidden || lead?.growth > CLOSING_GROWTH) windows = [windowOf(lead.track)];
+    if (sinceSec > MAX_GAP_SEC + LOOK_EVERY_SEC) windows = [NEAR, FAR];
+    turn = {sec, wasNear: windows.at(-1) === NEAR};
+    return windows;
   }
 
   async function look(frame, window, findObjects) {
@@ -60,14 +71,14 @@ export function createRoadWatcher(size) {
       .all()
       .filter(track => track.confirmedSec === frame.sec)
       .forEach(track => heading.learnFromVehicle(track.box, originOf(track)));
-    lastLook = {sec: frame.sec, window};
   }
 
   async function step(frame, findObjects) {
     tracks.follow(frame);
-    for (const window of windowsDue(frame.sec)) await look(frame, window, findObjects);
-    if (Math.abs(frame.sec - paintSec) >= PAINT_EVERY_SEC) {
-      paintSec = frame.sec;
+    for (const window of takeTurn(frame.sec)) await look(frame, window, findObjects);
+    if (Math.abs(frame.sec - paint.sec) >= paint.gapSec) {
+      const gapSec = Math.min(PAINT_GAP_SEC.most, paint.gapSec * PAINT_GAP_SEC.growth);
+      paint = {sec: frame.sec, gapSec};
       heading.learnFromPaint(
         frame,
         tracks.all().map(track => track.box),
@@ -85,6 +96,7 @@ export function createRoadWatcher(size) {
       id,
       box,
       height: seenSec === frame.sec ? history.at(-1).height : null,
+      isLikely: lead.isLikely,
       isOnCourse: lead.isOnCourse && isCorroborated(lead.track, frame.sec),
     };
   }

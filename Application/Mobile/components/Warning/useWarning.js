@@ -27,7 +27,7 @@ export default function useWarning(gpsFix) {
     const {lead, ...size} = await detector.watchRoad(uri, {sec, session}, {signal});
     const {early} = useWarningSettings.getState();
     judged.current = judgeFrame(judged.current, {sec, lead, fix, early});
-    setSeen({size, lead, growth: judged.current.growth});
+    setSeen(lead?.isLikely ? {size, lead, growth: judged.current.growth} : null);
     if (judged.current.alert) {
       speech.say(t('warning.spoken.alert'), i18n.language);
       setIsAlerting(true);
