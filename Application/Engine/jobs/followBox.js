@@ -1,11 +1,12 @@
 // Follows a hand-drawn box from the frame it was drawn on, backwards and forwards, by its pixels.
+import {grow} from '../geometry.js';
 import {openVideo} from '../media/openVideo.js';
 import {createFollower} from '../tracking/follower.js';
 import {isGone} from '../tracking/path.js';
 import {samplesOf} from '../tracking/samples.js';
 import {snapshotsOf} from '../tracking/snapshots.js';
 
-const RULES = {context: [1.15, 1.15], minWidth: 4};
+const RULES = {regionOf: box => grow(box, 1.15), minWidth: 4};
 // Video only decodes forwards, so going back takes a stretch at a time. Each second costs 9 MB.
 const STRETCH_SEC = 6;
 

@@ -1,14 +1,20 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {area, clipTo, overlap, shareInside, wholePicture} from '../geometry.js';
+import {area, clipTo, grow, overlap, shareInside, wholePicture} from '../geometry.js';
 import {widenWhereUnsure} from '../tracking/path.js';
 import {samplesOf} from '../tracking/samples.js';
 import {boxAt, maskBoxAt} from '../tracking/trackBoxes.js';
 import {createTracker} from '../tracking/tracker.js';
 import {film, SIZE} from './support/greyScene.js';
 
-const RULES = {context: [1.2, 1.2], minWidth: 7, lostSec: 0.5, patience: () => 4, coverBoth: true};
+const RULES = {
+  regionOf: box => grow(box, 1.2),
+  minWidth: 7,
+  lostSec: 0.5,
+  patience: () => 4,
+  coverBoth: true,
+};
 
 /** Runs a tracker whose detector, `detect(sec)` → boxes, sees every sixth frame. */
 function track(frames, detect) {

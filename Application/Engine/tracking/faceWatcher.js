@@ -1,15 +1,20 @@
 // Tracks faces, and drops the tracks that later looks do not bear out.
 import {confirmFace} from '../detection/findFaces.js';
 import {cluster} from '../detection/merge.js';
-import {overlap, shareInside} from '../geometry.js';
+import {grow, overlap, shareInside} from '../geometry.js';
 import {widenWhereUnsure} from './path.js';
 import {samplesOf} from './samples.js';
 import {surveyFaces} from './surveyFaces.js';
 import {boxOf, createTracker, isHeld, secSeen} from './tracker.js';
 
+const SMALL_GREY_PIXELS = 34;
 const UNSEEN_SEC = 2.5;
 const RULES = {
-  context: [1.1, 1.1],
+  // A small head has too few pixels to outweigh its background, so its shoulders help.
+  regionOf: (box, {scale}) =>
+    box.h * scale < SMALL_GREY_PIXELS
+      ? {...box, y: box.y + 0.2 * box.h, h: 2.4 * box.h}
+      : grow(box, 1.1),
   minWidth: 8,
   lostSec: 0.5,
   // A head that turns away or bows is still masked, as long as its pixels hold.
@@ -30,9 +35,15 @@ const isSame = (a, b) => overlap(a.box, b.box) > SAME_FACE;
 
 const isClear = ({score}) => score >= CLEAR_SCORE;
 
-/** A coarse pass draws a small face several times too large. */
-const isHalo = ({box}, faces) =>
-  faces.some(face => isClear(face) && face.box.w < 0.7 * box.w && shareInside(face.box, box) > 0.9);
+/** A coarse pass draws a small face several times too large, and a fine one takes an ear for a face. */
+const isEcho = (one, faces) =>
+  faces
+    .filter(face => face !== one && isClear(face))
+    .some(({box}) =>
+      box.w < 0.7 * one.box.w
+        ? shareInside(box, one.box) > 0.8
+        : !isClear(one) && shareInside(one.box, grow(box, 1.4)) > 0.8,
+    );
 
 /** On an empty road a doubtful face is mostly a wheel. In a crowd it is mostly a face. */
 const evidenceOf = (face, clearCount) =>
@@ -49,14 +60,8 @@ export function createFaceWatcher() {
 
   const tracker = createTracker(RULES, track => {
     if (!isBorneOut(track)) return;
-    const {evidence, sightings, looks} = track;
     const samples = samplesOf(widenWhereUnsure(track));
-    finished.push({
-      id: `face-${finished.length + 1}`,
-      kind: 'face',
-      samples,
-      debug: {evidence, sightings, looks},
-    });
+    finished.push({id: `face-${finished.length + 1}`, kind: 'face', samples});
   });
 
   async function inspect(picture, surveyed) {
@@ -67,7 +72,7 @@ export function createFaceWatcher() {
     );
     const faces = [...(surveyed ?? []), ...seen].filter(face => face?.box.w >= RULES.minWidth);
     const found = cluster(
-      faces.filter(face => !isHalo(face, faces)),
+      faces.filter(face => !isEcho(face, faces)),
       isSame,
     ).map(([best]) => best);
     const clearCount = found.filter(isClear).length;

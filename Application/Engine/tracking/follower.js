@@ -17,8 +17,7 @@ const ZOOM_SMOOTHING_SEC = 0.12;
 
 const STILL = {x: 0, y: 0, zoom: 0};
 
-function regionAround(box, frame, [growthX, growthY]) {
-  const region = grow(box, growthX, growthY);
+function atLeastFollowable(region, frame) {
   const least = MIN_REGION_GREY_PIXELS / frame.scale;
   return pad(region, Math.max(0, least - region.w) / 2, Math.max(0, least - region.h) / 2);
 }
@@ -40,12 +39,16 @@ function advance(region, {x, y, zoom}, seconds) {
 }
 
 /**
- * `context` is how much of the picture around the box moves with it, as growth in x and y.
+ * `regionOf(box, frame)` is the part of the picture that moves with the box.
  * `step(frame)` gives `{sec, box, held, isSure}`; `held` is false where the box is a guess.
  * Its `ride` is how whatever carries the object has just moved, as its two boxes [before, now].
  */
-export function createFollower(startFrame, startBox, {context = [1, 1], velocity = STILL} = {}) {
-  const startRegion = regionAround(startBox, startFrame, context);
+export function createFollower(
+  startFrame,
+  startBox,
+  {regionOf = box => box, velocity = STILL} = {},
+) {
+  const startRegion = atLeastFollowable(regionOf(startBox, startFrame), startFrame);
   let previous = startFrame;
   let region = startRegion;
   let held = true;

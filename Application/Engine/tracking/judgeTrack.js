@@ -3,19 +3,39 @@ import {isOverlay} from './overlay.js';
 import {widenWhereUnsure} from './path.js';
 import {readViews} from './readViews.js';
 import {samplesOf} from './samples.js';
-import {beganEarlier} from './tracker.js';
+import {beganEarlier, secSeen} from './tracker.js';
 
-const INTRUDER_SEC = 1;
+// What may be no plate at all is masked only this far beyond its sightings.
+const DOUBTFUL_REACH_SEC = 1;
+
+function samplesNear(track, secs) {
+  const [fromSec, toSec] = [
+    Math.min(...secs) - DOUBTFUL_REACH_SEC,
+    Math.max(...secs) + DOUBTFUL_REACH_SEC,
+  ];
+  const path = widenWhereUnsure(track);
+  const first = Math.max(
+    0,
+    path.findLastIndex(({sec}) => sec <= fromSec),
+  );
+  const last = path.findIndex(({sec}) => sec >= toSec);
+  return samplesOf(path.slice(first, last < 0 ? undefined : last + 1));
+}
 
 /** A plate that crosses a stamp or sign can land in that text's track, and must not go with it. */
 async function intruderIn(track) {
   const {rejoinViews = [], carriers = new Map()} = track;
   const {readings, isLikely} = await readViews(rejoinViews, {onVehicle: true});
   if (!isLikely) return null;
-  const secs = rejoinViews.map(({sec}) => sec);
-  const isNear = ({sec}) =>
-    sec >= Math.min(...secs) - INTRUDER_SEC && sec <= Math.max(...secs) + INTRUDER_SEC;
-  return {samples: samplesOf(widenWhereUnsure(track).filter(isNear)), carriers, readings, isLikely};
+  return {
+    samples: samplesNear(
+      track,
+      rejoinViews.map(({sec}) => sec),
+    ),
+    carriers,
+    readings,
+    isLikely,
+  };
 }
 
 /** The track as a fragment for `settlePlates`, or null if it is no plate. */
@@ -29,7 +49,10 @@ export async function judgeTrack(track, size) {
   // A lamp or grille passes for text on one frame, and seldom again.
   const isFluke = sightings < 3 && denials >= 2 * sightings;
   if (!isLikely && (!isDoubtful || isFluke)) return intruderIn(track);
-  const samples = samplesOf(widenWhereUnsure(track));
+  const samples = samplesNear(
+    track,
+    isLikely ? [-Infinity, Infinity] : [track.firstSeenSec, secSeen(track)],
+  );
   // Some dashcams stamp the owner's plate number on the picture: it is masked, but not listed.
   if (isStamp) return {samples, carriers: new Map(), readings: []};
   return {samples, carriers, readings, isLikely, isLate: isLikely && beganEarlier(track)};

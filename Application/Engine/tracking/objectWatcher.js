@@ -1,12 +1,12 @@
 // Tracks vehicles or persons from the surveys' detections.
-import {area, clipTo} from '../geometry.js';
+import {area, clipTo, grow} from '../geometry.js';
 import {samplesOf} from './samples.js';
 import {createTracker, secSeen} from './tracker.js';
 import {addVote, winner} from './vote.js';
 
 const RULES = {
   // The rim of the box is mostly road and neighbours.
-  context: [0.85, 0.85],
+  regionOf: box => grow(box, 0.85),
   minWidth: 12,
   lostSec: 0.9,
   patience: track => Math.min(4, 1 + track.sightings),

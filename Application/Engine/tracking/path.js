@@ -2,6 +2,7 @@
 import {area, blend, clipTo, grow, union} from '../geometry.js';
 import {createFollower} from './follower.js';
 
+const RUNAWAY = {sec: 0.8, growth: 2.2};
 const DRIFT_PER_SEC = 0.2;
 const MAX_DRIFT = 0.4;
 const GUESS_GROWTH = 0.2;
@@ -9,6 +10,10 @@ const GUESS_GROWTH = 0.2;
 /** Whether an object is gone: out of the picture, or too small to matter. */
 export const isGone = (box, frame, {minWidth}) =>
   area(clipTo(box, frame)) === 0 || box.w < minWidth;
+
+/** A box that swells with no sighting to bear it out has slid onto a blank wall or the road. */
+export const hasRunAway = (point, seen) =>
+  Math.abs(point.sec - seen.sec) > RUNAWAY.sec && point.box.w > RUNAWAY.growth * seen.box.w;
 
 /** Follows a box from the first of `frames` through the rest, until it is gone or lost. */
 export function followThrough(frames, box, rules) {
@@ -20,6 +25,7 @@ export function followThrough(frames, box, rules) {
     const point = follower.step(frame);
     if (point.held) heldSec = point.sec;
     if (Math.abs(point.sec - heldSec) > rules.lostSec) break;
+    if (hasRunAway(point, {sec: frames[0].sec, box})) break;
     velocity ??= follower.velocity();
     path.push(point);
     if (isGone(point.box, frame, rules)) break;

@@ -2,7 +2,7 @@
 import {findPlates} from '../detection/findPlates.js';
 import {vehicleOf} from '../detection/judgePlate.js';
 import {byScore} from '../detection/merge.js';
-import {clipTo, overlap, shareInside} from '../geometry.js';
+import {clipTo, grow, overlap, shareInside} from '../geometry.js';
 import {judgeTrack} from './judgeTrack.js';
 import {withSighting} from './overlay.js';
 import {planPlateLooks} from './plateLooks.js';
@@ -13,7 +13,7 @@ import {addVote} from './vote.js';
 
 const RULES = {
   // A plate is flat and fixed, so the panel around it helps to follow it.
-  context: [1.5, 3],
+  regionOf: box => grow(box, 1.5, 3),
   minWidth: 14,
   lostSec: 0.5,
   patience: track => Math.min(24, 3 * track.sightings - 1),

@@ -36,6 +36,8 @@ export async function readViews(views, {onVehicle}) {
     const reading = await readPlate(view.source, view.detection, {thorough});
     const {text, textScore, colour, raw} = reading;
     const verdict = judgePlate(reading, {onVehicle});
+    const earlier = results.get(view);
+    if (earlier && earlier.text === text && earlier.textScore > textScore) return;
     results.set(view, {sec: view.sec, text, textScore, colour, raw, verdict});
   }
   const readEach = (some, thorough) => Promise.all(some.map(view => read(view, thorough)));
@@ -43,11 +45,12 @@ export async function readViews(views, {onVehicle}) {
   // The widest views are often smeared alike, so the second opinion is the least like them.
   const isFirst = view => view === views[0] || (onVehicle && view === views.at(-1));
   await readEach(views.filter(isFirst), false);
-  if (isInDoubt(all()))
-    {await readEach(
+  if (isInDoubt(all())) {
+    await readEach(
       views.filter(view => !isFirst(view)),
       false,
-    );}
+    );
+  }
   if (isInDoubt(all())) {
     const promise = view => results.get(view).textScore * view.worth;
     const clearest = views

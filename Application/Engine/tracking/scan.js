@@ -7,9 +7,10 @@ import {createPlateWatcher} from './plateWatcher.js';
 import {settlePlates} from './settlePlates.js';
 import {stopsOf} from './stops.js';
 
-// At a third of its size, a vehicle near enough for its plate to be read is still found.
-const objectSurveyOf = ({width, height}) => ({
-  size: clamp(Math.max(width, height) / 3, 416, 960),
+// At a third of its size, a vehicle near enough for its plate to be read is still found. Every
+// other survey is coarser, which is enough to keep hold of it.
+const objectSurveyOf = ({width, height}, turn) => ({
+  size: clamp(Math.max(width, height) / (turn % 2 ? 5 : 3), 416, 960),
   minScore: 0.25,
 });
 // The rest of the progress bar is for reading the plates that are still in view at the end.
@@ -27,7 +28,7 @@ export async function scanTracks(video, {find, fromSec = 0, toSec}, job) {
   const survey = (picture, {startsShot}) =>
     job.stage('survey', async () => {
       turn = startsShot ? 0 : turn + 1;
-      const finding = findObjects(picture, objectSurveyOf(video));
+      const finding = findObjects(picture, objectSurveyOf(video, turn));
       const [objects, texts, heads] = await Promise.all([
         finding,
         plates?.survey(picture, turn, finding),

@@ -107,13 +107,12 @@ export function settlePlates(fragments, vehicles, size) {
   const tracks = plates
     .map(plate => ({...plate, isRunnerUp: isOutranked(plate, plates)}))
     .filter(({isLikely, isRunnerUp}) => isLikely || !isRunnerUp)
-    .map(({samples, vehicle, wording, isLate, isRunnerUp, debug}, index) => ({
+    .map(({samples, vehicle, wording, isLate, isRunnerUp}, index) => ({
       id: `plate-${index + 1}`,
       kind: 'plate',
       samples: vehicle && isLate && !isRunnerUp ? leadInWith(vehicle, samples, size) : samples,
       vehicleId: vehicle?.id,
       ...(!isRunnerUp && wording),
-      debug,
     }));
   return [...tracks, ...new Set(vehiclesById.values())];
 }

@@ -1,7 +1,7 @@
 // Keeps the tracks of one kind of object: follows them on every frame, and ties detections to them.
 import {blend, clipTo, overlap, shareInside, union, wholePicture} from '../geometry.js';
 import {createFollower, velocityBetween} from './follower.js';
-import {bendTo, followThrough, isGone, reconcile} from './path.js';
+import {bendTo, followThrough, hasRunAway, isGone, reconcile} from './path.js';
 import {thin} from './samples.js';
 
 // How far back from its first sighting an object can be followed. Each second costs 9 MB.
@@ -16,7 +16,7 @@ const PART_RESHAPING = 0.35;
 
 /**
  * @typedef {object} Rules
- * @property {number[]} context how much around the box moves with it, as growth in x and y
+ * @property {(box, frame) => box} regionOf the part of the picture that moves with the object
  * @property {number} minWidth a narrower object is dropped
  * @property {number} lostSec how long its pixels can go unrecognised
  * @property {(track) => number} patience how many looks in a row may miss it while its pixels hold
@@ -190,7 +190,9 @@ export function createTracker(rules, onEnd) {
       }
       const isLost = track =>
         history[0].sec - track.heldSec > (rideOf(track, history[0]) ? RIDE_SEC : rules.lostSec);
-      end(track => isLost(track) || track.misses > rules.patience(track));
+      const isAstray = track =>
+        track.misses > 1 && hasRunAway(track.path.at(-1), track.path[track.seenAt]);
+      end(track => isLost(track) || isAstray(track) || track.misses > rules.patience(track));
       return detections.map(found => matches.get(found));
     },
 

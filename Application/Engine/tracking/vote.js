@@ -49,7 +49,7 @@ export function voteText(readings) {
   // A plate half out of view reads as a part of the whole, and so speaks for the whole, if less.
   const backing = (text, other) =>
     other.textScore *
-    align(other.text, text).agreed ** 2 *
+    (align(other.text, text).agreed / other.text.length) ** 2 *
     (other.text.length === text.length ? 1 : OTHER_LENGTH_WEIGHT);
   const favour = ['white', 'black'].includes(voteColour(readings)) ? 1 : CHINESE_FAVOUR;
   const support = ({text}) =>
