@@ -11,6 +11,8 @@ import {isCutOff, pyramid, tilesOf} from './tiles.js';
 // Doubtful vehicles and persons still show where to look for plates and faces.
 const HINT_SCORE = 0.25;
 const REPORT_SCORE = 0.35;
+// How often each finder calls `each`, for progress.
+const ROUNDS = {plates: 4, faces: 2};
 
 /** A car with a legible plate is about 140 px wide, so a third of the picture's size shows it. */
 async function photoObjects(source, each) {
@@ -31,10 +33,11 @@ async function photoObjects(source, each) {
  * photo. The source must stay as it is until this settles.
  */
 export async function detect(source, {find, signal, onProgress}) {
-  const rounds = 1 + 2 * find.filter(kind => kind === 'plates' || kind === 'faces').length;
+  const rounds = find.reduce((count, kind) => count + (ROUNDS[kind] ?? 0), 1);
   let done = 0;
   // One round of work. Tiles are cut only as workers free up, so a large photo is never copied whole.
   async function each(items, step) {
+    if (items.length === 0) done++;
     const run = async item => {
       const result = await step(item);
       done += 1 / items.length;

@@ -4,7 +4,7 @@ import {fitsLayout} from './latinLayouts.js';
 import {isChinesePlate, plateKey} from './plateGrammar.js';
 
 const STAMP_OR_ADDRESS =
-  /^\d\d?:\d\d$|\d[:/]\d\d[:/]|\d{4}[-./]\d\d[-./]|\d\.\d{4}|km\/h|\d ?mph|www\.|\.com|^tel/i;
+  /^\d\d?:\d\d$|\d[:/]\d\d[:/]|^20[0-4]\d[-./][01]\d\b|\d{4}[-./]\d\d[-./]|\d\.\d{4}|km\/h|\d ?mph|www\.|\.com|^tel/i;
 const LEGIBLE_WIDTH = 48;
 
 const countIn = (text, pattern) => text.match(pattern)?.length ?? 0;
@@ -28,7 +28,7 @@ function mayBePlate(plate) {
   if (!colour || isWords) return false;
   if (countIn(raw, /\d/g) >= 2 || mayBeVanity(plate)) return true;
   const isLegible = box.w >= LEGIBLE_WIDTH && (plate.textScore > 0.4 || /^[A-Z]{2,3}$/.test(raw));
-  return !isLegible && box.w > 1.7 * box.h && score > 0.1;
+  return !isLegible && box.w > 1.7 * box.h && (plate.isText || score > 0.3);
 }
 
 /**
@@ -38,13 +38,19 @@ function mayBePlate(plate) {
 export function judgePlate(plate, {onVehicle}) {
   const {text = '', textScore, raw} = plate;
   if (STAMP_OR_ADDRESS.test(raw)) return 'other';
-  if (isChinesePlate(text) && textScore > 0.1) return 'plate';
-  const isNumber = text.length >= 5 && /\d/.test(text) && countIn(raw, /[a-z?]/g) <= 3;
+  // In `text`, the O and I of a word may have become digits.
+  const hasDigit = /\d/.test(raw);
+  if (isChinesePlate(text) && textScore > 0.1 && hasDigit) return 'plate';
+  const isNumber =
+    text.length >= 5 && hasDigit && !/^\d{8,}$/.test(text) && countIn(raw, /[a-z?]/g) <= 3;
   if (onVehicle) {
     if (isNumber) return 'plate';
     return mayBePlate(plate) ? 'unreadable' : 'other';
   }
   // A close-up shows too little of the vehicle to recognise it, so the plate has to speak for itself.
+  if (plate.colour === 'blue' && countIn(raw, /\d/g) >= 3 && textScore < 0.4 && mayBePlate(plate)) {
+    return 'unreadable';
+  }
   if (!isNumber || !hasLightGround(plate) || !/[A-Z]/.test(text)) return 'other';
   if (fitsLayout(plateKey(text))) return textScore > 0.25 ? 'plate' : 'unreadable';
   return text.length <= 8 && textScore > 0.5 ? 'unreadable' : 'other';

@@ -7,8 +7,12 @@ import {isCutOff, pyramid, tilesOf} from './tiles.js';
 
 const NOMINEE_SCORES = {faceBoxes: 0.205, blazeFace: 0.12, head: 0.05};
 const BLAZE_FACE_SIZES = [128, 256, 512];
-const FINEST_PIXELS = 16e6;
+// FaceBoxes' finest pass has about this many pixels, within these scales of the photo.
+const FINEST_PIXELS = 12e6;
+const FINEST_SCALES = [0.8, 2.6];
+const SCALE_STEP = 1.75;
 const CLEAR_SCORE = 0.6;
+const CERTAIN_SCORE = 0.9;
 const MAX_CLOSE_UPS = 120;
 // A doubtful face is also placed less exactly, so its box grows by up to this share.
 const DOUBT_GROWTH = 0.4;
@@ -16,10 +20,12 @@ const DOUBT_GROWTH = 0.4;
 const TINY_HEAD = 32;
 const CLEAR_PERSON_SCORE = 0.45;
 
+const isRepeat = (kept, {box}) => shareInside(box, kept.box) > 0.85;
+
 function surveysOf(source) {
   const scaleAt = size => scaleFor(wholePicture(source), size);
-  const finest = clamp(Math.sqrt(FINEST_PIXELS / (source.width * source.height)), 0.8, 2);
-  const tiles = pyramid(scaleAt(512), finest, 2).flatMap(scale =>
+  const finest = clamp(Math.sqrt(FINEST_PIXELS / (source.width * source.height)), ...FINEST_SCALES);
+  const tiles = pyramid(scaleAt(512), finest, SCALE_STEP).flatMap(scale =>
     tilesOf(source, scale, {side: 1152, overlap: 96}),
   );
   return [
@@ -42,6 +48,8 @@ async function nominate(source, surveys, persons, each) {
   const heads = persons.map(person => ({...headOf(person), score: NOMINEE_SCORES.head}));
   return cluster([...found, ...heads], (a, b) => overlap(a.box, b.box) > 0.3).map(group => ({
     ...blend(group),
+    // FaceBoxes alone also takes raindrops and street lights for faces.
+    isSeconded: group.some(({model, score}) => model !== 'faceBoxes' || score > CERTAIN_SCORE),
     survey: group.find(({model}) => model === 'faceBoxes')?.score ?? 0,
   }));
 }
@@ -52,7 +60,9 @@ async function nominate(source, surveys, persons, each) {
  */
 export async function facesBySurveys(source, surveys, persons, each, maxCloseUps = MAX_CLOSE_UPS) {
   const nominees = await nominate(source, surveys, persons, each);
-  const clearCount = nominees.filter(({score}) => score >= CLEAR_SCORE).length;
+  const clearCount = nominees.filter(
+    ({score, isSeconded}) => score >= CLEAR_SCORE && isSeconded,
+  ).length;
   const chanceOf = nominee =>
     Math.max(
       faceChance(nominee, persons),
@@ -68,12 +78,14 @@ export async function facesBySurveys(source, surveys, persons, each, maxCloseUps
     )
     .sort((a, b) => chanceOf(b) - chanceOf(a))
     .slice(0, maxCloseUps);
+  const accepted = nominees.filter(passes);
+  const isKnown = face => accepted.some(({box}) => overlap(box, face.box) > 0.4);
   const examined = await each(doubtful, async nominee => {
     const face = await confirmFace(source, nominee.box, {minScore: CLOSE_UP_BACKGROUND});
-    return face ? {...blend([nominee, face]), closeUp: face.score} : [];
+    return face && !isKnown(face) ? {...blend([nominee, face]), closeUp: face.score} : [];
   });
 
-  const faces = [...nominees, ...examined].filter(passes).map(nominee => {
+  const faces = [...accepted, ...examined.filter(passes)].map(nominee => {
     const score = chanceOf(nominee);
     return {kind: 'face', score, box: grow(nominee.box, 1 + DOUBT_GROWTH * (1 - score))};
   });
@@ -81,9 +93,7 @@ export async function facesBySurveys(source, surveys, persons, each, maxCloseUps
     .filter(({score}) => score >= CLEAR_PERSON_SCORE)
     .map(person => ({...headOf(person), score: 0}))
     .filter(({box}) => box.h < TINY_HEAD);
-  return cluster([...faces, ...tinyHeads], (a, b) => shareInside(b.box, a.box) > 0.85).map(
-    ([best]) => best,
-  );
+  return cluster([...faces, ...tinyHeads], isRepeat).map(([best]) => best);
 }
 
 export const photoFaces = (source, persons, each) =>

@@ -1,37 +1,58 @@
-import {area, clipTo, grow, overlap} from '../geometry.js';
+import {area, clipTo, grow, overlap, shareInside} from '../geometry.js';
+import {choosePlates} from './choosePlates.js';
 import {findPlates} from './findPlates.js';
 import {cluster} from './merge.js';
 import {readPlate} from './readPlate.js';
-import {choosePlates} from './choosePlates.js';
 
 // The whole picture is searched too, for vehicles that are too near or too dark to be recognised.
-const WHOLE_PICTURE_SIZES = [736, 320];
-const VEHICLE_SIZE = 320;
-const MIN_VEHICLE_SIDE = 56;
-const MAX_VEHICLES = 60;
-const MAX_CANDIDATES = 150;
+const FIRST_SEARCH = {
+  wholeSizes: [736, 320],
+  vehicleSize: 320,
+  minVehicleSide: 56,
+  maxVehicles: 80,
+};
+// Only for where the first search read nothing.
+const SECOND_SEARCH = {
+  wholeSizes: [1024, 480],
+  vehicleSize: 448,
+  minVehicleSide: 140,
+  maxVehicles: 4,
+  negative: true,
+};
+const MAX_ZOOM = 3;
+const MAX_CANDIDATES = 200;
 const MIN_PLATE_WIDTH = 14;
 
-function lookAt({box}, source) {
-  const region = clipTo(grow(box, 1.1), source);
-  return {region, scale: Math.min(3, VEHICLE_SIZE / Math.sqrt(area(region)))};
+const isInside = (plate, {box}) => shareInside(plate.box, box) > 0.7;
+
+async function search(source, plan, vehicles, known, each) {
+  const {wholeSizes, vehicleSize, minVehicleSide, maxVehicles, negative} = plan;
+  const closeLooks = vehicles
+    .filter(({box}) => area(box) >= minVehicleSide ** 2)
+    .sort((a, b) => area(b.box) - area(a.box))
+    .slice(0, maxVehicles)
+    .map(({box}) => clipTo(grow(box, 1.1), source))
+    .map(region => ({region, scale: Math.min(MAX_ZOOM, vehicleSize / Math.sqrt(area(region)))}));
+  const looks = [...wholeSizes.map(size => ({size})), ...closeLooks];
+  const found = await each(looks, look => findPlates(source, {...look, negative}));
+  const fresh = found.filter(
+    one => one.box.w >= MIN_PLATE_WIDTH && !known.some(plate => isInside(one, plate)),
+  );
+  const candidates = cluster(fresh, (a, b) => overlap(a.box, b.box) > 0.55).slice(
+    0,
+    MAX_CANDIDATES,
+  );
+  return each(candidates, ([best]) => readPlate(source, best));
 }
 
-/** The plates of a photo whose vehicles are known. `each` maps a list on the worker pool. */
+/** The plates of a photo whose vehicles are known. `each(items, step)` maps a list and flattens the results. */
 export async function photoPlates(source, vehicles, each) {
-  const nearest = vehicles
-    .filter(({box}) => area(box) >= MIN_VEHICLE_SIDE ** 2)
-    .sort((a, b) => area(b.box) - area(a.box))
-    .slice(0, MAX_VEHICLES);
-  const looks = [
-    ...WHOLE_PICTURE_SIZES.map(size => ({size})),
-    ...nearest.map(vehicle => lookAt(vehicle, source)),
-  ];
-  const found = await each(looks, look => findPlates(source, look));
-  const candidates = cluster(
-    found.filter(({box}) => box.w >= MIN_PLATE_WIDTH),
-    (a, b) => overlap(a.box, b.box) > 0.55,
-  ).slice(0, MAX_CANDIDATES);
-  const read = await each(candidates, ([best]) => readPlate(source, best));
-  return choosePlates(read, vehicles);
+  const first = await search(source, FIRST_SEARCH, vehicles, [], each);
+  const known = choosePlates(first, vehicles).filter(
+    ({text, textScore}) => textScore > 0.3 && text.length > 5,
+  );
+  const plateless = vehicles.filter(vehicle => !known.some(plate => isInside(plate, vehicle)));
+  const plan = known.length ? {...SECOND_SEARCH, wholeSizes: []} : SECOND_SEARCH;
+  const second = await search(source, plan, plateless, known, each);
+  return choosePlates([...first, ...second], vehicles);
 }

@@ -1,5 +1,6 @@
 import {runModel} from '../../models/runtime.js';
 import {mergeOverlapping} from '../merge.js';
+import {liftShadows} from './contrast.js';
 import {logit, sigmoid} from '../logits.js';
 
 const SAME_FACE_OVERLAP = 0.3;
@@ -25,7 +26,7 @@ const face = (value, x, y, w, h) => ({
 });
 
 export async function findFaceBoxes(image, {minScore}) {
-  const heads = await runModel('faceBoxes', image);
+  const heads = await runModel('faceBoxes', liftShadows(image));
   const floor = logit(minScore);
   const found = [];
   FACE_BOXES_LEVELS.forEach(({stride, anchors}, level) => {
@@ -54,7 +55,7 @@ export async function findFaceBoxes(image, {minScore}) {
 }
 
 export async function findBlazeFaces(image, {minScore}) {
-  const {scores, boxes} = await runModel('blazeFace', image);
+  const {scores, boxes} = await runModel('blazeFace', liftShadows(image));
   const [, , rows, columns] = scores.dims;
   const stride = image.width / columns;
   const floor = logit(minScore);

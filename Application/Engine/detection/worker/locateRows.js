@@ -1,4 +1,4 @@
-import {areRows, offsetFrom, pointOn, surroundings} from '../textLine.js';
+import {areRows, pointOn, surroundings} from '../textLine.js';
 import {straighten} from './straighten.js';
 import {findTextLines} from './textLines.js';
 
@@ -24,8 +24,6 @@ export async function locateRows(image, rough) {
     }))
     .sort((a, b) => b.weight - a.weight);
   const [main, ...others] = lines;
-  if (!(main?.weight > 0.15 * rough.length * rough.height)) return {main: rough, confirmed: false};
-  const second = others.find(line => areRows(main, line));
-  const rows = second && (offsetFrom(main, second).across < 0 ? [second, main] : [main, second]);
-  return {main, rows, confirmed: true};
+  if (!(main?.weight > 0.15 * rough.length * rough.height)) return {main: rough, isText: false};
+  return {main, second: others.find(line => areRows(main, line)), isText: true};
 }

@@ -8,6 +8,11 @@ const COLUMNS = [BLANK, ...READER_CHARACTERS, UNKNOWN];
 const KEYS = COLUMNS.map(character => plateKey(character.replace('l', '1').replace(':', '')));
 // A small or strange character is often an emblem, a sticker or a bolt.
 const EMBLEM_SHARES = COLUMNS.map(character => (/[a-z?]/.test(character) ? 0.5 : 0));
+// The reader learnt from prose, where a letter seldom stands among digits.
+const PLATE_ODDS = COLUMNS.map(character => {
+  if (/[DQ]/.test(character)) return 4;
+  return /[A-HJ-NP-Z]/.test(character) ? 2 : 1;
+});
 const BEAM_WIDTH = 10;
 const UNLIKELY = 2e-4;
 const UNLIKELY_PROVINCE = 2e-6;
@@ -40,7 +45,10 @@ export function spanOf(steps) {
 function plateOdds(step) {
   const odds = new Map();
   const add = (key, probability) => odds.set(key, (odds.get(key) ?? 0) + probability);
-  step.forEach((probability, column) => {
+  const weights = step.map((probability, column) => probability * PLATE_ODDS[column]);
+  const totalWeight = weights.reduce((sum, weight) => sum + weight);
+  weights.forEach((weight, column) => {
+    const probability = weight / totalWeight;
     add(KEYS[column], probability * (1 - EMBLEM_SHARES[column]));
     add(BLANK, probability * EMBLEM_SHARES[column]);
   });

@@ -1,7 +1,7 @@
 // Turns the text finder's map, which marks the core of each line of text, into turned rectangles.
 import {runModel} from '../../models/runtime.js';
 import {joinLines, offsetFrom, pointOn} from '../textLine.js';
-import {sharpen, stretchContrast} from './contrast.js';
+import {liftShadows, negate, sharpen} from './contrast.js';
 import {sigmoid} from '../logits.js';
 
 // The model is overconfident: background lies near a logit of −30, and a small or blurred plate
@@ -62,8 +62,9 @@ function lineThrough(points, cellWidth, cellHeight) {
 }
 
 /** Lines of text as {line, score}, in the pixels of the picture that `region` was cut from. */
-export async function findTextLines(image, {region}) {
-  const {data: map, dims} = (await runModel('textFinder', sharpen(stretchContrast(image)))).text;
+export async function findTextLines(image, {region, negative}) {
+  sharpen(liftShadows(image));
+  const {data: map, dims} = (await runModel('textFinder', negative ? negate(image) : image)).text;
   const [, , rows, columns] = dims;
   const cellWidth = region.w / columns;
   const cellHeight = region.h / rows;

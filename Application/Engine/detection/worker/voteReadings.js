@@ -7,11 +7,16 @@ const ODD_LENGTH_ODDS = 0.25;
 const CHINESE_ODDS = 5;
 // Only China has blue and green plates, and the reader easily overlooks a small province.
 const CHINESE_COLOUR_ODDS = 1000;
+// A Chinese serial number seldom has over two letters.
+const MANY_LETTERS_ODDS = 0.5;
 const COLOURS = {chinese: 'blue', newEnergy: 'green'};
 
 function priorOf(key, colour) {
   const format = plateFormat(key);
-  if (format !== 'latin') return COLOURS[format] === colour ? CHINESE_COLOUR_ODDS : CHINESE_ODDS;
+  if (format !== 'latin') {
+    const odds = COLOURS[format] === colour ? CHINESE_COLOUR_ODDS : CHINESE_ODDS;
+    return /([A-Z].*){4}/.test(key) ? MANY_LETTERS_ODDS : odds;
+  }
   const isOddLength = key.length < 6 || key.length > 7;
   return (fitsLayout(key) ? 1 : FREE_FORM_ODDS) * (isOddLength ? ODD_LENGTH_ODDS : 1);
 }
@@ -50,5 +55,6 @@ export function voteReadings(views, colour) {
         key,
         views.map(({raw}) => normalisePlate(raw)),
       );
-  return {text, textScore: Math.min(serialSupport, lead)};
+  const isGuess = isChinesePlate(key) && !views.some(({raw}) => raw.includes(key[0]));
+  return {text, textScore: Math.min(serialSupport, isGuess ? lead / 2 : lead)};
 }
