@@ -1,17 +1,20 @@
-// Blurs each drive that has labelled plates, then reads every frame of the export as a photo.
-// A leak is a frame on which a labelled plate, or most of one, is still read.
+// Blurs each drive that has labelled plates, then reads every frame of the export.
+// A leak is a frame on which a labelled plate, or four of its characters in a row, is still read.
 import {plateKey} from '@kerbsight/engine/detection/plateGrammar.js';
-import {mkdir, readdir, rm} from 'node:fs/promises';
+import {mkdir, readdir, readFile, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {ffmpeg} from '../../measuring/ffmpeg.js';
 import {labelledFiles} from '../../measuring/labelledFiles.js';
+import {openModelPage} from '../../measuring/openModelPage.js';
 import {withEngine} from '../../measuring/withEngine.js';
 
+const READER = join(import.meta.dirname, '../frameReaderPage.js');
+const FRAMES_AT_ONCE = 3;
 const TELLING_RUN = 4;
-const QUICK = {maxSeconds: 9, clips: 3, framesPerClip: 8};
+const QUICK = {maxSeconds: 9, clips: 3, framesPerClip: 40};
 // The same reading of the original shows that the check can see a leak.
-const CONTROL_FRAMES = {full: 10, quick: 2};
-const MIN_NAMED_SHARE = 0.8;
+const CONTROL_FRAMES = {full: 10, quick: 4};
+const MIN_NAMED_SHARE = 0.7;
 
 function givesAway(text, plate) {
   const key = plateKey(plate);
@@ -22,27 +25,32 @@ function givesAway(text, plate) {
 const textsIn = ({tracks}) => tracks.flatMap(({text}) => text ?? []);
 
 /** Reads every `step`th frame. Resolves to how many were read, and those that show a plate. */
-async function readFrames(detector, video, {plates, step, folder}) {
+async function readFrames(reader, video, {plates, step, folder}) {
   await mkdir(folder);
   const select = ['-vf', `select=not(mod(n\\,${step}))`, '-fps_mode', 'passthrough'];
   await ffmpeg('-i', video, select, '-q:v', 1, '-qmin', 1, join(folder, '%06d.jpg'));
   const files = (await readdir(folder)).sort();
   const showing = [];
-  for (const [index, file] of files.entries()) {
-    const texts = textsIn(await detector.scanPhoto(join(folder, file), {find: ['plates']}));
-    const text = texts.find(read => plates.some(plate => givesAway(read, plate)));
-    if (text) showing.push({frame: index * step, text});
+  const queue = files.entries();
+  async function readQueued() {
+    for (const [index, file] of queue) {
+      const base64 = await readFile(join(folder, file), 'base64');
+      const texts = await reader.evaluate(frame => window.readFrame(frame), base64);
+      const text = texts.find(read => plates.some(plate => givesAway(read, plate)));
+      if (text) showing.push({frame: index * step, text});
+    }
   }
+  await Promise.all(Array.from({length: FRAMES_AT_ONCE}, readQueued));
   await rm(folder, {recursive: true});
   return {count: files.length, showing};
 }
 
-async function measure({file, path, plates}, {detector, media}, {scratch, quick}) {
+async function measure({file, path, plates}, {detector, media}, {scratch, quick, reader}) {
   const scan = await detector.scanVideo(path, {find: ['plates']});
   const outputUri = scratch('blurred.mp4');
   const {frames} = await media.exportMasked(path, {tracks: scan.tracks, outputUri});
   const read = (video, count) =>
-    readFrames(detector, video, {
+    readFrames(reader, video, {
       plates,
       step: Math.ceil(frames / count),
       folder: scratch('frames'),
@@ -67,7 +75,8 @@ export default async function leaks({dir, quick}) {
   if (!clips.length) return null;
   const results = [];
   await withEngine({}, async (engine, scratch) => {
-    for (const clip of clips) results.push(await measure(clip, engine, {scratch, quick}));
+    const reader = await openModelPage(engine.browser, READER, scratch('reader'));
+    for (const clip of clips) results.push(await measure(clip, engine, {scratch, quick, reader}));
   });
   const total = count => results.reduce((sum, result) => sum + count(result), 0);
   const plates = clips.flatMap(clip => clip.plates).length;

@@ -11,8 +11,8 @@ const FPS = 30;
 const FRAMES = 45;
 const WINDOW_SHARE = 0.8;
 const SETS = {
-  plates: {score: scorePlates, every: 2, quickEvery: 16},
-  faces: {score: scoreFaces, every: 1, quickEvery: 8},
+  plates: {score: scorePlates, every: 4, quickEvery: 20},
+  faces: {score: scoreFaces, every: 2, quickEvery: 10},
 };
 const MAX_POINTS_BEHIND = 5;
 

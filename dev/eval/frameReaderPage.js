@@ -1,0 +1,34 @@
+// Reads a frame's clear text: all over it, and closely on its largest vehicles. Unlike a photo scan
+// it keeps every reading, so a part of a plate counts, and it is quick enough for every frame.
+import {findObjects} from '@kerbsight/engine/detection/findObjects.js';
+import {findPlates} from '@kerbsight/engine/detection/findPlates.js';
+import {cluster} from '@kerbsight/engine/detection/merge.js';
+import {readPlate} from '@kerbsight/engine/detection/readPlate.js';
+import {area, overlap} from '@kerbsight/engine/geometry.js';
+import {fromBase64} from '@kerbsight/engine/page/base64.js';
+
+const VEHICLES = {count: 4, minHeight: 100, size: 256};
+const TEXT = {minScore: 0.5, minWidth: 30};
+
+window.readFrame = async base64 => {
+  const picture = await createImageBitmap(new Blob([fromBase64(base64)]));
+  const [objects, overall] = await Promise.all([
+    findObjects(picture),
+    findPlates(picture, {size: 384}),
+  ]);
+  const closeLooks = objects
+    .filter(({kind, box}) => kind === 'vehicle' && box.h >= VEHICLES.minHeight)
+    .sort((a, b) => area(b.box) - area(a.box))
+    .slice(0, VEHICLES.count)
+    .map(({box}) => findPlates(picture, {region: box, size: VEHICLES.size}));
+  const clear = [...(await Promise.all(closeLooks)).flat(), ...overall].filter(
+    ({score, box}) => score >= TEXT.minScore && box.w >= TEXT.minWidth,
+  );
+  const readings = await Promise.all(
+    cluster(clear, (a, b) => overlap(a.box, b.box) > 0.3).map(([best]) =>
+      readPlate(picture, best, {thorough: false}),
+    ),
+  );
+  picture.close();
+  return readings.flatMap(({text = '', raw}) => [text, raw]);
+};
