@@ -27,6 +27,9 @@ const URGENCY = 0.7;
 
 const TELLING_CHANGE = 1.3;
 const CAR_ASPECT = 1.3;
+// A vehicle's wheels lie about its own height below the horizon. Road paint, which the detector can
+// take for one at night, lies far lower for its size.
+const MAX_HEIGHTS_BELOW = {likely: 2, onCourse: 1.6};
 
 /** A car's width at the track's distance. A box may also hold a flank, or only a narrow bike. */
 const widthOf = ({box, label}) =>
@@ -59,9 +62,14 @@ function locate(track, ahead, size) {
   const offset = Math.abs(byPlace * placeWeight + bySlide * slideWeight) / weight;
   const doubt = weight ** -0.5;
   const isSure = offset + doubt < COURSE_REACH;
+  const heightsBelow = (track.box.y + track.box.h - ahead.y) / track.box.h;
+  const isLikely = offset < PATH_REACH && heightsBelow < MAX_HEIGHTS_BELOW.likely;
   const isOnCourse =
-    track.box.h > LEAST_HEIGHT * longSide(size) && isSure && Math.abs(bySlide) < MAX_COURSE_SLIDE;
-  return {track, growth, offset, doubt, isLikely: offset < PATH_REACH, isSure, isOnCourse};
+    heightsBelow < MAX_HEIGHTS_BELOW.onCourse &&
+    track.box.h > LEAST_HEIGHT * longSide(size) &&
+    isSure &&
+    Math.abs(bySlide) < MAX_COURSE_SLIDE;
+  return {track, growth, offset, doubt, isLikely, isSure, isOnCourse};
 }
 
 /**

@@ -19,6 +19,9 @@ const FIT_MARGIN = 1.4;
 const PAINT_GAP_SEC = {first: 0.4, growth: 1.3, most: 2};
 const WINDOW_GRID = 16;
 const EDGE_PIXELS = 3;
+const BONNET = {w: 0.4, aspect: 2};
+
+const isOwnBonnet = ({w, h}, size) => w > BONNET.w * longSide(size) && w > BONNET.aspect * h;
 
 function regionOf({w, h, drop}, ahead, size) {
   const side = longSide(size);
@@ -64,7 +67,7 @@ export function createRoadWatcher(size) {
     const region = regionOf(window, heading.ahead(), size);
     const isCut = box => shareInside(clipTo(pad(box, EDGE_PIXELS), size), region) < 0.999;
     const vehicles = (await findObjects({region, size: window.size}))
-      .filter(({kind}) => kind === 'vehicle')
+      .filter(({kind, box}) => kind === 'vehicle' && !isOwnBonnet(box, size))
       .map(vehicle => ({...vehicle, isCut: isCut(vehicle.box)}));
     tracks.absorb(frame, vehicles);
     tracks

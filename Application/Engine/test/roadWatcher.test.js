@@ -60,3 +60,12 @@ test('a nearer car that cuts in becomes the lead, and its larger box is not grow
   const {alerts, leadIds} = await driveRig(cutIn, {early: true});
   assert.deepEqual([alerts, leadIds.length], [[], 2]);
 });
+
+test('road paint that the detector takes for a vehicle raises nothing', async () => {
+  const stripe = sec => [{x: 0, z: 20 - 4 * sec, width: 1, height: 0.5, length: 0}];
+  const {alerts, leadIds} = await driveRig(sec => [...stripe(sec), ...NEIGHBOURS], {
+    painted: true,
+    seconds: 3.5,
+  });
+  assert.deepEqual([alerts, leadIds.length], [[], 1]);
+});

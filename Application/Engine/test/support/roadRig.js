@@ -11,12 +11,15 @@ const CAR = {width: 1.8, height: 1.5, length: 4.3};
 const LEAST_DETECTED_PIXELS = 18;
 const BOX_JITTER = 0.06;
 
-function boxOf({x, z, width = CAR.width, length = CAR.length}, {radius, aheadX}) {
+function boxOf(
+  {x, z, width = CAR.width, height = CAR.height, length = CAR.length},
+  {radius, aheadX},
+) {
   const faceAt = depth => ({
     x: aheadX + (FOCAL * (x - width / 2 + depth ** 2 / (2 * radius))) / depth,
-    y: SIZE.height / 2 + (FOCAL * (CAMERA_HEIGHT - CAR.height)) / depth,
+    y: SIZE.height / 2 + (FOCAL * (CAMERA_HEIGHT - height)) / depth,
     w: (FOCAL * width) / depth,
-    h: (FOCAL * CAR.height) / depth,
+    h: (FOCAL * height) / depth,
   });
   return union(faceAt(z), faceAt(z + length));
 }
@@ -37,7 +40,7 @@ function paintLane({levels: [grey], scale}, view, objects) {
 }
 
 /**
- * Resolves to {alerts, leadIds}. `vehiclesAt(sec)` lists {x, z, width?, length?, label?}, in metres
+ * Resolves to {alerts, leadIds}. `vehiclesAt(sec)` lists {x, z, width?, height?, length?, label?}, in metres
  * from the camera along the road. `radius` bends the road, `askew` turns the mount by that many
  * pixels, `painted` draws our lane's lines, and `coverAt(sec)` may give a box that hides what is behind it.
  */
