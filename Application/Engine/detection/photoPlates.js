@@ -22,6 +22,7 @@ const SECOND_SEARCH = {
 const MAX_ZOOM = 3;
 const MAX_CANDIDATES = 200;
 const MIN_PLATE_WIDTH = 14;
+const FAINT_SCORE = 0.3;
 
 const isInside = (plate, {box}) => shareInside(plate.box, box) > 0.7;
 
@@ -42,7 +43,9 @@ async function search(source, plan, vehicles, known, each) {
     0,
     MAX_CANDIDATES,
   );
-  return each(candidates, ([best]) => readPlate(source, best));
+  return each(candidates, ([best]) =>
+    readPlate(source, best, {isDoubtful: best.score <= FAINT_SCORE}),
+  );
 }
 
 /** The plates of a photo whose vehicles are known. `each(items, step)` maps a list and flattens the results. */

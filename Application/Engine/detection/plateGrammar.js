@@ -47,9 +47,6 @@ export function normalisePlate(typed) {
 /** A form for comparing plates, in which O equals 0 and I equals 1. */
 export const plateKey = text => lettersToDigits(normalisePlate(text));
 
-/** Whether a plate contains what the user typed in a search. */
-export const plateMatches = (text, query) => plateKey(text).includes(plateKey(query));
-
 /** As printed on the plate: 京A·12345. */
 export const displayPlate = text =>
   isChinesePlate(text) && text.length > 2 ? `${text.slice(0, 2)}·${text.slice(2)}` : text;

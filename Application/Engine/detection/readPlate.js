@@ -24,8 +24,9 @@ const moveLine = (line, from, to, zoom) => ({
  * `text` (if any plate number fits), `textScore`, `colour`, and `raw`, the text as seen, with no
  * grammar. With a `text`, `box` is fitted to the plate.
  * @param thorough votes over more views while there is doubt
+ * @param isDoubtful spares the reader when a close look finds no text there
  */
-export async function readPlate(source, detection, {thorough = true} = {}) {
+export async function readPlate(source, detection, {thorough = true, isDoubtful = false} = {}) {
   const rough = detection.line ?? lineAcross(detection.box);
   const near = surroundings(rough);
   const around = boxAround({...near, length: 1.4 * near.length});
@@ -39,7 +40,7 @@ export async function readPlate(source, detection, {thorough = true} = {}) {
   };
   const corner = {x: 0, y: 0};
   const {image} = crop(source, region, size);
-  const options = {line: moveLine(rough, region, corner, zoom), thorough};
+  const options = {line: moveLine(rough, region, corner, zoom), thorough, isDoubtful};
   const {line, rowHeight, text, ...reading} = await runTask('textReader', image, options);
   if (reading.textScore < MIN_TEXT_SCORE) return {...detection, ...reading, text: undefined};
 

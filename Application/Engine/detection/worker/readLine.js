@@ -92,8 +92,9 @@ async function readRows(image, rows, thorough) {
   return {...vote, colour, raw, line: rows.reduce(enclose), rowHeight: rows.at(-1).height};
 }
 
-export async function readLine(image, {line, thorough}) {
+export async function readLine(image, {line, thorough, isDoubtful}) {
   const {main, second, isText} = await locateRows(image, line);
+  if (isDoubtful && !isText) return {raw: '', textScore: 0, isText};
   const row = await glanceAt(image, fitLine(image, main));
   const alone = await readRows(image, [row], thorough);
   if (alone.textScore > 0.5 && alone.text.length >= 7 && !lacksProvince(alone)) {
