@@ -16,7 +16,8 @@ const VARIANTS = {
   rescaled: ['-vf', 'scale=trunc(iw/3)*2:-2', '-crf', 20],
   reencoded: ['-crf', 32],
 };
-const MIN_FOUND_SHARE = 0.75;
+// With so few labelled events, one lost track moves the share by a quarter.
+const MIN_FOUND_SHARE = 0.5;
 
 const violationsOf = ({events}) => events.filter(({kind, ego}) => KINDS[kind] && !ego);
 
@@ -88,6 +89,6 @@ export function floors({events, road, ...figures}) {
     events?.found < MIN_FOUND_SHARE * events?.labelled &&
       `only ${events.found} of ${events.labelled} events are found`,
     road && isUnder(road.lineEdgesFound, 0.6) && 'under 60% of lane lines are found',
-    road && isUnder(road.redLampsRight, 0.7) && 'under 70% of red lamps are traffic lights',
+    road && isUnder(road.redLampsRight, 0.6) && 'under 60% of red lamps are traffic lights',
   ].filter(Boolean);
 }

@@ -11,6 +11,8 @@ import {findVanishingPoints} from './vanishingPoint.js';
 
 const CAMERA_HEIGHT_M = {least: 1.1, usual: 1.3, most: 3};
 const MIN_RULER_PIXELS = 36;
+// In camera heights. The box of a car farther to the side is mostly flank.
+const MAX_RULER_SIDE = 3.5;
 const STEADYING_SEC = 1;
 // A creeping queue gives up to 0.2, and 30 km/h in town about 0.6.
 const DRIVING_FLOW = 0.4;
@@ -22,6 +24,9 @@ function cameraHeight(frames, view) {
       .filter(({label}) => label === 'car')
       .map(car => footprintOf(car, frame, view))
       .filter(foot => foot.width >= MIN_RULER_PIXELS && !foot.isCutAtSide && !foot.isHidden)
+      .filter(
+        ({x, row}) => Math.abs(x - frame.horizon.x) < MAX_RULER_SIDE * (row - frame.horizon.y),
+      )
       .map(({row, width}) => (shapeOf('car').widthM * (row - frame.horizon.y)) / width),
   );
   const {least, usual, most} = CAMERA_HEIGHT_M;
