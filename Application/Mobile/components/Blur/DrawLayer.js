@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/theme';
 import {placeBox} from '../Common/Player/FittedPicture';
-import Draggable from './Draggable';
+import Draggable from '../Common/Draggable';
 
 // A tap, or a drag too thin to be meant, gives a box of this many dp.
 const TAPPED = {w: 64, h: 40};

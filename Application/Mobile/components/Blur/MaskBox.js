@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radius, target} from '../../constants/theme';
 import {draggedBox, reshapedTrack} from '../../tools/blur/trackEdits';
 import {placeBox} from '../Common/Player/FittedPicture';
-import Draggable from './Draggable';
+import Draggable from '../Common/Draggable';
 import {maskColor} from './maskColor';
 import {trackName} from './trackName';
 

@@ -19,7 +19,7 @@ export default function Draggable({onGrab, onDrag, onRelease, ...view}) {
       onDrag(grab.current.held, absoluteX - grab.current.x, absoluteY - grab.current.y),
     )
     .onFinalize(() => {
-      if (grab.current) onRelease(grab.current.held);
+      if (grab.current) onRelease?.(grab.current.held);
       grab.current = null;
     });
   return (
