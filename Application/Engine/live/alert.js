@@ -4,8 +4,8 @@ export const MIN_KMH = 20;
 export const MAX_FIX_AGE_SEC = 3;
 /** The lead's height must grow by more than this share a second, for STEADY_SEC. */
 export const ALERT_GROWTH = 0.15;
-export const STEADY_SEC = 1.5;
-export const QUIET_SEC = 5;
+const STEADY_SEC = 1.5;
+const QUIET_SEC = 5;
 /** After a longer gap between two sightings, the timer starts again. */
 export const MAX_GAP_SEC = 0.9;
 

@@ -10,7 +10,7 @@ export const SENSITIVITY = {min: 1, max: 10};
 /** `axes` is both, pan or tilt. */
 export const DEFAULT_STEERING = {sensitivity: 5, axes: 'both', invertPan: false, invertTilt: false};
 export const STOPPED = {pan: 0, tilt: 0};
-export const DEAD_ZONE = 0.02;
+const DEAD_ZONE = 0.02;
 /** A target counts as lost when no picture has shown it for this long. */
 export const LOST_SEC = 0.9;
 

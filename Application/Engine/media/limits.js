@@ -2,12 +2,12 @@ import {EngineError} from '../errors.js';
 
 /** iOS draws nothing on a canvas of more pixels than this. */
 export const MAX_CANVAS_PIXELS = 4096 * 4096;
-export const MAX_CANVAS_SIDE = 16384;
+const MAX_CANVAS_SIDE = 16384;
 
-export const MAX_PHOTO_MEGAPIXELS = 70;
-export const MAX_PHOTO_MEGABYTES = 200;
-export const MAX_VIDEO_SIDE = 4096;
-export const MAX_VIDEO_MINUTES = 120;
+const MAX_PHOTO_MEGAPIXELS = 70;
+const MAX_PHOTO_MEGABYTES = 200;
+const MAX_VIDEO_SIDE = 4096;
+const MAX_VIDEO_MINUTES = 120;
 
 export function checkPhotoBytes(bytes) {
   if (bytes > MAX_PHOTO_MEGABYTES * 1e6) {

@@ -11,7 +11,7 @@ const MIN_TWIN_SEC = 0.8;
 const MIN_JUDGED_WIDTH = 24;
 
 /** Spans that touch or overlap, joined and in order. */
-export function mergeSpans(spans) {
+function mergeSpans(spans) {
   const merged = [];
   for (const span of [...spans].sort((a, b) => a.fromSec - b.fromSec)) {
     const last = merged.at(-1);

@@ -31,7 +31,7 @@ function paintedShare(readings, part) {
 }
 
 /** 0 unless the line is unbroken both around the manoeuvre and right where the vehicle is on it. */
-export function solidness(readings, {fromSec, toSec}) {
+function solidness(readings, {fromSec, toSec}) {
   const around = between(readings, fromSec - CONTEXT_SEC, toSec + CONTEXT_SEC);
   const share = Math.min(
     paintedShare(around, 'behind'),

@@ -56,7 +56,7 @@ const findWait = readings =>
   });
 
 /** The vehicle's way over the line: when its `nose` and `rear` reached it, and when it was `gone`. */
-export function findPassage(readings) {
+function findPassage(readings) {
   const runs = splitWhere(
     readings,
     (a, b) =>

@@ -40,7 +40,7 @@ function steadyHorizon(frames, sec) {
 }
 
 /** Rough metres on a flat road: how far `ahead` a row is, and how far pixels reach `across` it. */
-export const groundOf = (horizon, heightM, view) => ({
+const groundOf = (horizon, heightM, view) => ({
   ahead: row => (focalLength(view) * heightM) / Math.max(0, row - horizon.y),
   across: (pixels, row) => (pixels * heightM) / Math.max(0, row - horizon.y),
 });
