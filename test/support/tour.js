@@ -48,8 +48,8 @@ export async function tour(page, visit, language = 'en') {
   await open('home', 'Agree and continue', 'Record');
   await open('library', find('tab', 'Videos'), 'Import videos');
 
-  await open('imported', 'Import videos', page.getByRole('link').first());
-  await open('clip', page.getByRole('link').first(), 'Play');
+  await open('imported', 'Import videos', find('link', /solidCrossing/));
+  await open('clip', find('link', /solidCrossing/), 'Play');
   await find('radio', 'KS24TRX').click(SLOW);
   await open('result', 'Auto-recognise', page.getByRole('article'));
   await open('violationClip', 'Save clip', 'Save violation clip');
