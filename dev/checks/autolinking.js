@@ -33,8 +33,9 @@ for (const [platform, extension] of Object.entries(EXTENSIONS)) {
   const {modules} = JSON.parse(execFileSync(process.execPath, command, {cwd: APP}));
   for (const name of readdirSync(path.join(APP, 'modules'))) {
     const folder = path.join(APP, 'modules', name);
-    if (!require(path.join(folder, 'expo-module.config.json')).platforms.includes(platform))
-      {continue;}
+    if (!require(path.join(folder, 'expo-module.config.json')).platforms.includes(platform)) {
+      continue;
+    }
     const classes = classesOf(modules.find(({packageName}) => packageName === name) ?? {});
     const sound = classes.length > 0 && classes.every(each => isDeclared(each, folder, extension));
     console.log(`${platform} ${name}: ${sound ? 'linked' : 'NOT LINKED'} (${classes.join(', ')})`);

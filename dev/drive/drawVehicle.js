@@ -132,7 +132,8 @@ export function drawVehicle(ctx, lens, vehicle, sec) {
   upright(2.75 * stretch.z, () =>
     mirrored(ctx, () => box(ctx, shade(colour, -0.45), [0.85, 1, 0.22, 0.13], 0.05)),
   );
-  if (Math.abs(lens.x - x) > width / 3)
-    {drawFlank(ctx, lens, {x, z, colour, stretch}, Math.sign(lens.x - x));}
+  if (Math.abs(lens.x - x) > width / 3) {
+    drawFlank(ctx, lens, {x, z, colour, stretch}, Math.sign(lens.x - x));
+  }
   upright(0, () => drawRear(ctx, vehicle, sec));
 }

@@ -25,8 +25,9 @@ test('the library of a version 1.0 that was killed while recording opens whole',
       const {files} = window.devServices;
       for (const [path, bytes] of old.documents) await files.writeRange(path, 0, bytes);
       for (const [path, bytes] of old.cache) await files.writeRange(files.cacheUri(path), 0, bytes);
-      for (const [key, value] of Object.entries(old.records))
-        {localStorage.setItem(key, JSON.stringify(value));}
+      for (const [key, value] of Object.entries(old.records)) {
+        localStorage.setItem(key, JSON.stringify(value));
+      }
     },
     {records, documents, cache: filesIn('cache')},
   );

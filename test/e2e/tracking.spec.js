@@ -94,7 +94,8 @@ for (const [name, options] of Object.entries({
 
     const box = {x: 30, y: 70, w: 60, h: 40};
     const samples = await engine.detector.followBox(uri, {box, sec: 0.5});
-    for (const sec of [0, 29 / 30])
-      {expect(overlap(boxAt({samples}, sec), box)).toBeGreaterThan(0.85);}
+    for (const sec of [0, 29 / 30]) {
+      expect(overlap(boxAt({samples}, sec), box)).toBeGreaterThan(0.85);
+    }
   });
 }

@@ -8,8 +8,9 @@ export const PICTURE_MS = 300;
 export const cameraFiles = page =>
   page.evaluate(async () => {
     let folder = await navigator.storage.getDirectory();
-    for (const name of ['cache', 'Camera'])
-      {folder = await folder.getDirectoryHandle(name, {create: true});}
+    for (const name of ['cache', 'Camera']) {
+      folder = await folder.getDirectoryHandle(name, {create: true});
+    }
     return Array.fromAsync(folder.keys());
   });
 

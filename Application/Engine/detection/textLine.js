@@ -76,12 +76,12 @@ export function joinLines(texts, belongs = continues) {
   const joined = [];
   for (const text of [...texts].sort((a, b) => b.line.length - a.line.length)) {
     const host = joined.find(({line}) => belongs(line, text.line));
-    if (host)
-      {Object.assign(host, {
+    if (host) {
+      Object.assign(host, {
         line: enclose(host.line, text.line),
         score: Math.max(host.score, text.score),
-      });}
-    else joined.push({...text});
+      });
+    } else joined.push({...text});
   }
   return joined;
 }

@@ -44,8 +44,9 @@ test('a file crosses in a few small ranges, each way, and arrives whole', async 
 
   const input = new Input({source: fileSource(files, 'a.mov'), formats: [QTFF]});
   const parts = [];
-  for await (const {data} of new EncodedPacketSink(await input.getPrimaryAudioTrack()).packets())
-    {parts.push(data);}
+  for await (const {data} of new EncodedPacketSink(await input.getPrimaryAudioTrack()).packets()) {
+    parts.push(data);
+  }
   assert.ok(Buffer.concat(parts).equals(sound));
   assert.ok(Math.max(...lengths) <= 2 ** 19);
   assert.ok(lengths.length < 24, `${lengths.length} calls`);

@@ -25,8 +25,9 @@ async function isThere(picture, box, limits) {
 export async function holdsUp(video, {kind, witnesses}) {
   const unproven = new Set(witnesses.map(({phase}) => phase));
   await withPictures(video, witnesses, async (picture, {phase, box}) => {
-    if (unproven.has(phase) && (await isThere(picture, box, AGREEMENT[kind])))
-      {unproven.delete(phase);}
+    if (unproven.has(phase) && (await isThere(picture, box, AGREEMENT[kind]))) {
+      unproven.delete(phase);
+    }
   });
   return unproven.size === 0;
 }

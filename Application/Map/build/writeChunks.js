@@ -20,8 +20,9 @@ export async function writeChunks(archives, folder) {
     written.push({id, size: bytes.length, ...archive});
   }
   for (const name of await readdir(folder)) {
-    if (!written.some(({id}) => id === name))
-      {await rm(join(folder, name), {recursive: true, force: true});}
+    if (!written.some(({id}) => id === name)) {
+      await rm(join(folder, name), {recursive: true, force: true});
+    }
   }
   return written;
 }

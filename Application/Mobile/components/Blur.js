@@ -63,14 +63,16 @@ export default function Blur({navigation, route: {params}}) {
   }, [detector, find]);
 
   useEffect(() => {
-    if (params.clipId)
-      {mayUse().then(allowed =>
+    if (params.clipId) {
+      mayUse().then(allowed =>
         allowed ? setChoice(choiceOfClip(params.clipId)) : navigation.goBack(),
-      );}
+      );
+    }
   }, [params.clipId, mayUse, navigation]);
 
-  if (choice)
-    {return <Chosen choice={choice} find={find} header={header} onLeave={() => setChoice(null)} />;}
+  if (choice) {
+    return <Chosen choice={choice} find={find} header={header} onLeave={() => setChoice(null)} />;
+  }
   return (
     <Screen {...header} scroll={false}>
       <ChooseSource

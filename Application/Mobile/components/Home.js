@@ -48,5 +48,11 @@ export default function Home({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
+  grid: {
+    alignContent: 'stretch',
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexWrap: 'wrap',
+    gap: space.md,
+  },
 });

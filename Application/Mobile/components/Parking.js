@@ -20,8 +20,9 @@ export default function Parking({navigation, route}) {
   const {listed} = parking;
 
   async function openSubmissions() {
-    if (await gate({reason: t('contribute.signInToSee'), allowBanned: true}))
-      {navigation.navigate('Submissions');}
+    if (await gate({reason: t('contribute.signInToSee'), allowBanned: true})) {
+      navigation.navigate('Submissions');
+    }
   }
 
   function toggleList() {

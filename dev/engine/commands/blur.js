@@ -19,8 +19,9 @@ async function checkOutputPath(input, output) {
 
 async function blurFile({detector, media}, uri, {find, look, outputUri}) {
   const {type, unsupportedAudio} = await media.probe(uri);
-  if (unsupportedAudio)
-    {throw new Error(`Its sound is ${unsupportedAudio}, which cannot be copied.`);}
+  if (unsupportedAudio) {
+    throw new Error(`Its sound is ${unsupportedAudio}, which cannot be copied.`);
+  }
   if (!EXTENSIONS[type].includes(extname(outputUri).toLowerCase())) {
     throw new Error(`It is a ${type}, so OUT must end in one of ${EXTENSIONS[type].join(' ')}`);
   }

@@ -82,8 +82,9 @@ function labelledRoads(folder) {
 
 export async function scoreRoadPhotos(dir) {
   const seen = [];
-  for (const photo of [join(dir, 'road'), dir].flatMap(labelledRoads))
-    {seen.push(await observePhoto(photo));}
+  for (const photo of [join(dir, 'road'), dir].flatMap(labelledRoads)) {
+    seen.push(await observePhoto(photo));
+  }
   if (seen.length === 0) return undefined;
   const matched = (list, wanted) =>
     tally(

@@ -84,8 +84,9 @@ function foldBeforeConvs(graph) {
 /** Decayed weights make subnormal products, which many processors compute very slowly. */
 function flushTinyWeights(graph) {
   for (const {data} of graph.constants.values()) {
-    if (data instanceof Float32Array)
-      {data.set(data.map(value => (Math.abs(value) < 1e-15 ? 0 : value)));}
+    if (data instanceof Float32Array) {
+      data.set(data.map(value => (Math.abs(value) < 1e-15 ? 0 : value)));
+    }
   }
 }
 

@@ -13,8 +13,9 @@ export function roadsideFlow(before, frame, view) {
     for (let column = 1; column < mosaic[row].length - 1; column++) {
       const point = {x: (column + 0.5) * CELL, y: (row + 0.5) * CELL};
       const [x, y] = [point.x - horizon.x, point.y - horizon.y];
-      if (Math.abs(x) < MIN_ASIDE * view.width || vehicles.some(box => contains(box, point)))
-        {continue;}
+      if (Math.abs(x) < MIN_ASIDE * view.width || vehicles.some(box => contains(box, point))) {
+        continue;
+      }
       const across = mosaic[row][column + 1] - mosaic[row][column - 1];
       const down = mosaic[row + 1][column] - mosaic[row - 1][column];
       overSpace += Math.abs(x * across + y * down) / (2 * Math.sqrt(x * x + y * y));

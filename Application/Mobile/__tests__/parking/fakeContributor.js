@@ -21,18 +21,20 @@ export const FIELDS = {
 function createSpotServer() {
   const server = {spots: {}, submits: 0, hashOf: form => form.get('pHash')};
   server.answer = (method, [, , id, action, photoId], body) => {
-    if (!id)
-      {return {
+    if (!id) {
+      return {
         spot: (server.spots[body.id] ??= {...body, status: 'draft', photos: [], photoIds: []}),
-      };}
+      };
+    }
     const spot = server.spots[id] ?? refuse(404, 'notFound');
     const take = step =>
       (spot.status = nextStatus(spot.status, step) ?? refuse(409, 'invalidState'));
     const setPhotos = photos =>
       Object.assign(spot, {photos, photoIds: photos.map(photo => photo.id)});
     if (action === 'submit') {
-      if (!checkSubmission(spot).rewardEligible && !body.confirmOrdinary)
-        {refuse(409, 'confirmOrdinary');}
+      if (!checkSubmission(spot).rewardEligible && !body.confirmOrdinary) {
+        refuse(409, 'confirmOrdinary');
+      }
       take('submit');
       server.submits++;
     } else if (action === 'photos') {

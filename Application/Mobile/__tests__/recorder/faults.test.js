@@ -41,8 +41,9 @@ async function findLosses(phone, moments) {
   const filed = new Map(phone.library().map(recording => [takeOf(recording.fileUri), recording]));
   const reported = phone.app.useFindings.getState().unplayable.map(({uri}) => takeOf(uri));
   const losses = [...phone.wrongs];
-  if (filed.has(undefined) || filed.size !== phone.library().length)
-    {losses.push('records and files disagree');}
+  if (filed.has(undefined) || filed.size !== phone.library().length) {
+    losses.push('records and files disagree');
+  }
   for (const take of phone.takes.filter(({fromMs, toMs}) => toMs > fromMs)) {
     const isMoment = moments.some(at => take.fromMs <= at + 30_000 && take.toMs >= at - 30_000);
     const wasCleanedUp = take.playable && take.removed?.freeBytes <= 1e9 + 180 * BYTES_PER_SEC;

@@ -11,8 +11,9 @@ export function createStorage(phone, step) {
   const within = folder => [...disk.keys()].filter(uri => uri.startsWith(`${folder}/`));
 
   function needRoom(bytes) {
-    if (phone.freeBytes() < bytes)
-      {throw Object.assign(new Error('The disk is full.'), {code: 'diskFull'});}
+    if (phone.freeBytes() < bytes) {
+      throw Object.assign(new Error('The disk is full.'), {code: 'diskFull'});
+    }
   }
 
   const files = stepped({

@@ -17,7 +17,14 @@ export default function Tile({icon, title, text, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  tile: {...surface, flexBasis: '40%', flexGrow: 1, gap: 2, padding: space.md},
+  tile: {
+    ...surface,
+    flexBasis: '40%',
+    flexGrow: 1,
+    gap: 2,
+    justifyContent: 'center',
+    padding: space.md,
+  },
   badge: {
     alignItems: 'center',
     backgroundColor: tones.accent.ground,

@@ -17,8 +17,9 @@ export default function useMapCamera(position) {
 
   const follow = useEffectEvent(() => {
     const inView = move && shown && boxContains(shown.box, position);
-    if (leader === 'position' && !inView)
-      {setMove({type: 'view', centre: position, zoom: STREET_ZOOM, jump: true});}
+    if (leader === 'position' && !inView) {
+      setMove({type: 'view', centre: position, zoom: STREET_ZOOM, jump: true});
+    }
   });
   useEffect(() => {
     if (position) follow();

@@ -25,8 +25,9 @@ const TONES = {
 
 function RewardBadge({submission: {status, rewardGranted, rewardEligible}}) {
   const {t} = useTranslation();
-  if (rewardGranted)
-    {return <Badge tone="success" icon="crown" label={t('contribute.reward.granted')} />;}
+  if (rewardGranted) {
+    return <Badge tone="success" icon="crown" label={t('contribute.reward.granted')} />;
+  }
   if (status !== 'pending') return null;
   return rewardEligible ? (
     <Badge icon="crown" label={t('contribute.reward.ifApproved')} />

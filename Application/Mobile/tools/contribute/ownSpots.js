@@ -25,7 +25,7 @@ export async function fetchOwnSpots(services) {
   if (!user) return;
   const {spots} = await callApi(services, {url: '/me/spots'});
   // A send, a withdrawal or another sign-in overtook this answer, which is then out of date.
-  if (currentUser()?.id !== user.id || useOwnSpots.getState().spots !== before)
-    {await fetchOwnSpots(services);}
-  else useOwnSpots.setState({spots});
+  if (currentUser()?.id !== user.id || useOwnSpots.getState().spots !== before) {
+    await fetchOwnSpots(services);
+  } else useOwnSpots.setState({spots});
 }

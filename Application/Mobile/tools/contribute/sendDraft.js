@@ -21,8 +21,9 @@ async function photoForm({files}, {id, uri, pHash, capturedInApp, capturedAt}) {
 /** Makes the server's photos those of the draft, and returns them as the server describes them. */
 async function sendPhotos(services, call, draft, spot, onProgress) {
   for (const id of spot.photoIds) {
-    if (!draft.photos.some(photo => photo.id === id))
-      {await call('delete', `/spots/${spot.id}/photos/${id}`);}
+    if (!draft.photos.some(photo => photo.id === id)) {
+      await call('delete', `/spots/${spot.id}/photos/${id}`);
+    }
   }
   const upload = async photo =>
     call('post', `/spots/${spot.id}/photos`, await photoForm(services, photo), {

@@ -8,8 +8,9 @@ export const FILTERS = {all: () => true, flagged: clip => clip.isViolation, prot
 const platesOf = (clip, recording) =>
   clip.plateText ? [clip.plateText] : (recording.plates ?? []);
 
-// Each keystroke searches every plate of the library, so their keys are worked out once.
-const keysOf = perObject(plates => plates.map(plateKey));
+// Each keystroke searches every plate of the library, so their keys are worked out once, and a
+// recording at a time.
+const keysOf = perObject(plates => plateKey(plates.join()).split(','));
 
 const findPlate = (plates, wanted) => plates[keysOf(plates).findIndex(key => key.includes(wanted))];
 
