@@ -97,9 +97,12 @@ test('boxes can be moved, resized, removed, restored and kept visible', async ({
 
   await phone.button('Zoom in').click();
   await expect.poll(async () => (await mask.boundingBox()).width).toBeCloseTo(found.width * 3, 0);
-  const zoomed = await mask.boundingBox();
-  await drag(page, middleOf(zoomed), 12, 0);
-  await expect.poll(async () => (await mask.boundingBox()).x).toBeCloseTo(zoomed.x + 12, 0);
+  // The picture may still be gliding, so the box is measured on the picture, not on the screen.
+  const leftOnPicture = () => mask.evaluate(box => parseFloat(box.style.left));
+  const left = await leftOnPicture();
+  await mask.hover();
+  await drag(page, middleOf(await mask.boundingBox()), 12, 0);
+  await expect.poll(leftOnPicture).toBeCloseTo(left + 12 / 3, 0);
 
   await phone.button('Keep visible').click();
   expect(await platesInPhoto(await exportBlur(page, phone, output('kept.jpg')))).toEqual([

@@ -1,6 +1,6 @@
 import {grow} from '@kerbsight/engine/geometry.js';
 import {boxAt, trackSpan} from '@kerbsight/engine/tracking/trackBoxes.js';
-import {useState} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, space, surface} from '../../constants/theme';
 import AppText from '../Common/AppText';
@@ -19,14 +19,14 @@ export function clearestSec(track) {
 }
 
 export default function TrackCard({uri, track, selected, onPress}) {
-  const [closeUp] = useState(() => {
+  const closeUp = useMemo(() => {
     const sec = clearestSec(track);
     return {
       sec,
       crop: grow(boxAt(track, sec), ...(track.kind === 'face' ? [2.6, 1.2] : [1.3, 2])),
       maxSide: 2 * CARD_WIDTH,
     };
-  });
+  }, [track]);
   const still = useStill(uri, closeUp);
   return (
     <Touchable
