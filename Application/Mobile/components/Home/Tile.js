@@ -10,28 +10,24 @@ export default function Tile({icon, title, text, onPress}) {
       <View style={styles.badge}>
         <Icon name={icon} size={16} color={tones.accent.color} />
       </View>
-      <AppText variant="label">{title}</AppText>
+      <AppText variant="label" style={styles.title}>
+        {title}
+      </AppText>
       <AppText variant="caption">{text}</AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    ...surface,
-    flexBasis: '40%',
-    flexGrow: 1,
-    gap: 2,
-    justifyContent: 'center',
-    padding: space.md,
-  },
+  tile: {...surface, flexBasis: '40%', flexGrow: 1, gap: 2, padding: space.md},
+  title: {marginTop: space.sm},
   badge: {
     alignItems: 'center',
     backgroundColor: tones.accent.ground,
     borderRadius: radius.md,
     height: 36,
     justifyContent: 'center',
-    marginBottom: space.sm,
+    marginBottom: 'auto',
     width: 36,
   },
 });
