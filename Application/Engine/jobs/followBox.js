@@ -3,10 +3,16 @@ import {grow} from '../geometry.js';
 import {openVideo} from '../media/openVideo.js';
 import {createFollower} from '../tracking/follower.js';
 import {isGone} from '../tracking/path.js';
+import {RULES as PLATE_RULES} from '../tracking/plateWatcher.js';
 import {samplesOf} from '../tracking/samples.js';
 import {snapshotsOf} from '../tracking/snapshots.js';
 
-const RULES = {regionOf: box => grow(box, 1.15), minWidth: 4};
+// A box as flat as a plate holds too few rows to judge its size by, so it takes in its surroundings.
+const FLAT_ASPECT = 2.5;
+const RULES = {
+  regionOf: box => (box.w > FLAT_ASPECT * box.h ? PLATE_RULES.regionOf(box) : grow(box, 1.15)),
+  minWidth: 4,
+};
 // Video only decodes forwards, so going back takes a stretch at a time. Each second costs 9 MB.
 const STRETCH_SEC = 6;
 

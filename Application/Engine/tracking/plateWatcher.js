@@ -11,7 +11,7 @@ import {CLEAR_SCORE, surveyPlates} from './surveyPlates.js';
 import {boxOf, createTracker} from './tracker.js';
 import {addVote} from './vote.js';
 
-const RULES = {
+export const RULES = {
   // A plate is flat and fixed, so the panel around it helps to follow it.
   regionOf: box => grow(box, 1.5, 3),
   minWidth: 14,
