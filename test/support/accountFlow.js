@@ -20,8 +20,11 @@ export async function returnToFront(phone) {
   await phone.set('device', {active: true});
 }
 
-export async function expectAccessible(page) {
+async function seriousFindings(page) {
   const {violations} = await new AxeBuilder({page}).analyze();
   const serious = violations.filter(({impact}) => ['serious', 'critical'].includes(impact));
-  expect(serious.map(({id, nodes}) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  return serious.map(({id, nodes}) => `${id}: ${nodes[0].html}`);
 }
+
+// Polled, because a notice that is still fading in has not reached its contrast yet.
+export const expectAccessible = page => expect.poll(() => seriousFindings(page)).toEqual([]);
