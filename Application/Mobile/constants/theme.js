@@ -47,6 +47,13 @@ export const type = {
   kicker: {fontSize: size(11), fontWeight: '700', letterSpacing: 1.6, textTransform: 'uppercase'},
 };
 
+/** How far text follows the system's text size. Sizes that are large already grow less. */
+export const textScale = {
+  most: 2,
+  compact: 1.3,
+  byVariant: {display: 1.3, title: 1.5, heading: 1.8, kicker: 1.6},
+};
+
 export const surface = {
   backgroundColor: colors.card,
   borderColor: colors.border,

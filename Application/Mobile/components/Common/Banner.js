@@ -3,6 +3,7 @@ import {colors, radius, space, tones} from '../../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
+import {useLargeText} from './textSize';
 
 const ICONS = {
   neutral: 'circle-info',
@@ -15,6 +16,7 @@ const ICONS = {
 /** A notice that stays on the screen. `action` is a Button's props. */
 export default function Banner({tone = 'neutral', icon = ICONS[tone], title, text, action, style}) {
   const {color, ground} = tones[tone];
+  const stacked = useLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -31,8 +33,9 @@ export default function Banner({tone = 'neutral', icon = ICONS[tone], title, tex
             {text}
           </AppText>
         )}
+        {action && stacked && <Button variant="plain" style={styles.actionBelow} {...action} />}
       </View>
-      {action && <Button variant="plain" style={styles.action} {...action} />}
+      {action && !stacked && <Button variant="plain" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -47,4 +50,5 @@ const styles = StyleSheet.create({
   },
   words: {flex: 1, gap: 2},
   action: {marginVertical: -space.sm, maxWidth: '40%'},
+  actionBelow: {alignSelf: 'flex-start', paddingHorizontal: 0},
 });

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, space} from '../../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import {useLargeText} from './textSize';
 import Touchable from './Touchable';
 
 /** One line of a Section. It opens something when given `onPress`; `children` sit at its end. */
@@ -17,6 +18,12 @@ export default function Row({
   ...rest
 }) {
   const Frame = onPress ? Touchable : View;
+  const stacked = useLargeText();
+  const valueText = value ? (
+    <AppText variant="caption" numeric style={!stacked && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
   return (
     <Frame style={styles.row} onPress={onPress} {...rest}>
       {icon && (
@@ -32,12 +39,9 @@ export default function Row({
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {stacked && valueText}
       </View>
-      {value ? (
-        <AppText variant="caption" numeric style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!stacked && valueText}
       {children}
       {onPress && <Icon name="chevron-right" size={12} color={colors.secondary} />}
     </Frame>

@@ -2,6 +2,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {colors, space} from '../../constants/theme';
 import ScreenHeader from './ScreenHeader';
+import {CompactText} from './textSize';
 
 /**
  * The frame of a screen: header, content and a `footer` that stays above the keyboard.
@@ -22,7 +23,11 @@ export default function Screen({tab, scroll = true, footer, children, ...header}
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <CompactText>{footer}</CompactText>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -4,37 +4,35 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import {CompactText} from './textSize';
 
 /** A small kicker over a heavy title, between the back button and the screen's `actions`. */
 export default function ScreenHeader({kicker, title, back = true, actions}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
-      {back && (
-        <IconButton
-          icon="chevron-left"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
-      )}
-      <View style={styles.words}>
-        {kicker && (
-          <AppText variant="kicker" numberOfLines={1}>
-            {kicker}
-          </AppText>
+    <CompactText>
+      <View style={styles.header}>
+        {back && (
+          <IconButton
+            icon="chevron-left"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
         )}
-        <AppText
-          variant="title"
-          role="heading"
-          aria-level={1}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}>
-          {title}
-        </AppText>
+        <View style={styles.words}>
+          {kicker && (
+            <AppText variant="kicker" numberOfLines={1}>
+              {kicker}
+            </AppText>
+          )}
+          <AppText variant="title" role="heading" aria-level={1} numberOfLines={2}>
+            {title}
+          </AppText>
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </CompactText>
   );
 }
 

@@ -1,5 +1,5 @@
 import {StyleSheet, TextInput} from 'react-native';
-import {colors, radius, space, surface, target, type} from '../../constants/theme';
+import {colors, radius, space, surface, target, textScale, type} from '../../constants/theme';
 import Field from './Field';
 
 export default function TextField({label, aside, hint, error, multiline, style, ...input}) {
@@ -9,6 +9,7 @@ export default function TextField({label, aside, hint, error, multiline, style, 
         aria-label={label}
         aria-invalid={Boolean(error)}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={textScale.most}
         multiline={multiline}
         placeholderTextColor={colors.secondary}
         style={[styles.input, multiline && styles.tall, error && styles.invalid]}

@@ -28,6 +28,8 @@ export default function Tabs() {
         tabBarIcon: tabIcon(route.name),
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
+        // As in the systems' own tab bars, whose height is fixed.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: {height: BAR_HEIGHT + bottom},
