@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {TALL_PHONE} from '../constants/theme';
 import {useSettings} from '../tools/settingsStore';
 import AppText from './Common/AppText';
 import Button from './Common/Button';
@@ -13,6 +14,7 @@ const POINTS = {record: 'video', private: 'shield-halved', reference: 'scale-bal
 
 export default function Welcome() {
   const {t} = useTranslation();
+  const {height} = useWindowDimensions();
   return (
     <Screen
       back={false}
@@ -31,7 +33,7 @@ export default function Welcome() {
         </>
       }>
       <View style={styles.mark}>
-        <Logo size={88} />
+        <Logo size={height < TALL_PHONE ? 88 : 160} />
       </View>
       <Section>
         {Object.entries(POINTS).map(([point, icon]) => (

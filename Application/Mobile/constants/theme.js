@@ -37,6 +37,9 @@ export const radius = {sm: 8, md: 12, lg: 16, pill: 999};
 /** The least size of a touch target, in dp. */
 export const target = {normal: 44, driving: 64};
 
+/** The window height, in dp, from which a screen has room to spare. */
+export const TALL_PHONE = 760;
+
 export const type = {
   display: {fontSize: size(44), fontWeight: '800'},
   title: {fontSize: size(24), fontWeight: '800'},

@@ -6,13 +6,12 @@ import Spinner from './Spinner';
 import Touchable from './Touchable';
 
 /** `variant` is primary, secondary, danger or plain. A screen has one primary button. */
-export default function Button({title, icon, variant = 'primary', busy, disabled, style, ...rest}) {
+export default function Button({title, icon, variant = 'primary', busy, style, ...rest}) {
   const color = variant === 'plain' ? tones.accent.color : colors.text;
   return (
     <Touchable
       aria-label={title}
-      aria-busy={busy}
-      disabled={disabled || busy}
+      busy={busy}
       style={[styles.button, styles[variant], style]}
       {...rest}>
       {busy ? <Spinner color={color} /> : icon && <Icon name={icon} size={16} color={color} />}

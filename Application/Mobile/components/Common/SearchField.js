@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {colors, radius, space, surface, target, type} from '../../constants/theme';
+import {colors, radius, space, surface, target, textScale, type} from '../../constants/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -16,6 +16,7 @@ export default function SearchField({label, value, onChangeText, style, ...input
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={textScale.compact}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

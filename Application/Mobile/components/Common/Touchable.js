@@ -1,12 +1,17 @@
 import {Pressable, StyleSheet} from 'react-native';
 
-/** A Pressable that shows being pressed and being disabled. */
-export default function Touchable({style, disabled, ...rest}) {
+/** A Pressable that shows being pressed and being disabled. While `busy` it takes no press. */
+export default function Touchable({style, disabled, busy, ...rest}) {
   return (
     <Pressable
       role="button"
-      disabled={disabled}
-      style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={({pressed}) => [
+        style,
+        (pressed || busy) && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...rest}
     />
   );

@@ -15,7 +15,7 @@ export default function RecordTile({onPress}) {
         start={[0, 0]}
         end={[1, 1]}
         style={styles.tile}>
-        <Svg viewBox="0 0 220 120" preserveAspectRatio="xMaxYMax slice" style={styles.road}>
+        <Svg viewBox="0 0 220 120" preserveAspectRatio="xMaxYMax meet" style={styles.road}>
           <Path
             d="M20 120 142 0M300 120 178 0"
             stroke={colors.accent}
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     padding: 20,
   },
-  road: {bottom: 0, height: 120, position: 'absolute', right: 0, width: 220},
+  road: {bottom: 0, height: '100%', position: 'absolute', right: 0, width: '100%'},
   words: {flex: 1, gap: space.xs},
   ring: {
     borderColor: colors.text,

@@ -42,5 +42,5 @@ export default function Tabs() {
 }
 
 const styles = StyleSheet.create({
-  label: {fontSize: 11, fontWeight: '700', lineHeight: 16},
+  label: {fontFamily: 'System', fontSize: 11, fontWeight: '700', lineHeight: 16},
 });
