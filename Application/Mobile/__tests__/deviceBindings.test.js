@@ -1,5 +1,6 @@
 import {render} from '@testing-library/react-native';
 import {setAudioModeAsync} from 'expo-audio';
+import * as Brightness from 'expo-brightness';
 import {launchImageLibraryAsync} from 'expo-image-picker';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {Asset, requestPermissionsAsync} from 'expo-media-library';
@@ -25,7 +26,12 @@ jest.mock('../services/files', () => ({
     displayUri: async uri => (uri === 'gone' ? null : `file:///documents/${uri}`),
   },
 }));
-jest.mock('expo-audio', () => ({setAudioModeAsync: jest.fn()}));
+jest.mock('expo-audio', () => ({setAudioModeAsync: jest.fn(async () => {})}));
+jest.mock('expo-brightness', () => ({
+  getBrightnessAsync: jest.fn(),
+  setBrightnessAsync: jest.fn(),
+  restoreSystemBrightnessAsync: jest.fn(),
+}));
 jest.mock('expo-file-system', () => ({
   Paths: {bundle: 'file:///Kerbsight.app', join: (...parts) => parts.join('/')},
 }));
@@ -42,7 +48,11 @@ jest.mock('expo-screen-orientation', () => ({
   lockAsync: jest.fn(),
   OrientationLock: {DEFAULT: 'free', ALL: 'sensor', PORTRAIT_UP: 'upright'},
 }));
-jest.mock('expo-speech', () => ({speak: jest.fn(), stop: jest.fn()}));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(),
+  isSpeakingAsync: jest.fn(async () => false),
+}));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-webview', () => ({WebView: jest.fn(() => null)}));
@@ -92,12 +102,23 @@ test("speech sounds in silent mode, in the user's language", async () => {
   expect(Speech.speak).toHaveBeenCalledWith('注意前车', {language: 'zh-CN'});
 });
 
+test('an audio session that is refused does not fail the screen that asked for it', async () => {
+  setAudioModeAsync.mockRejectedValueOnce(new Error('insufficient priority'));
+  await expect(speech.prepare()).resolves.toBeUndefined();
+});
+
 test('leaving a camera screen lets the display sleep and turns it upright', async () => {
   screen.setDriving(true);
   screen.setDriving(false);
   await activateKeepAwakeAsync.mock.results[0].value;
   expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
   expect(lockAsync.mock.calls).toEqual([['free'], ['upright']]);
+});
+
+test('a dimming that is ended at once leaves the brightness as it was', async () => {
+  Brightness.getBrightnessAsync.mockResolvedValue(0.7);
+  await Promise.all([screen.setDimmed(true), screen.setDimmed(false)]);
+  expect(Brightness.setBrightnessAsync.mock.calls.flat()).toEqual([0.02, 0.7]);
 });
 
 test('the page host loads the bundled page, greets it, and relays messages and kills', () => {
@@ -133,8 +154,17 @@ describe('on Android', () => {
     ]);
   });
 
-  test('speech names a bare language and leaves the sound route alone', async () => {
+  test('the screen dims even where its brightness cannot be read', async () => {
+    Brightness.getBrightnessAsync.mockRejectedValue(new Error('screen_auto_brightness_adj'));
+    await screen.setDimmed(true);
+    expect(Brightness.setBrightnessAsync).toHaveBeenCalledWith(0.02);
+    await screen.setDimmed(false);
+    expect(Brightness.restoreSystemBrightnessAsync).toHaveBeenCalled();
+  });
+
+  test('speech starts early, names a bare language and leaves the sound route alone', async () => {
     await speech.prepare();
+    expect(Speech.isSpeakingAsync).toHaveBeenCalled();
     await speech.say('注意前车', 'zh');
     expect(setAudioModeAsync).not.toHaveBeenCalled();
     expect(Speech.speak).toHaveBeenCalledWith('注意前车', {language: 'zh'});

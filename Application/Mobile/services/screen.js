@@ -2,9 +2,11 @@ import * as Brightness from 'expo-brightness';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {lockAsync, OrientationLock} from 'expo-screen-orientation';
 import {Platform} from 'react-native';
+import {createTurns} from '../tools/turns';
 
 const DIMMED = 0.02;
 
+const inTurn = createTurns();
 let holds = 0;
 let endDriving = null;
 let brightnessBefore = null;
@@ -18,6 +20,19 @@ function keepAwake() {
   };
 }
 
+const DIMMERS = {
+  async ios(dimmed) {
+    if (dimmed) brightnessBefore ??= await Brightness.getBrightnessAsync();
+    if (brightnessBefore === null) return;
+    await Brightness.setBrightnessAsync(dimmed ? DIMMED : brightnessBefore);
+    if (!dimmed) brightnessBefore = null;
+  },
+
+  // Reading an automatic brightness needs a hidden setting, and throws on a phone that lacks it.
+  android: dimmed =>
+    dimmed ? Brightness.setBrightnessAsync(DIMMED) : Brightness.restoreSystemBrightnessAsync(),
+};
+
 export const screen = {
   keepAwake,
 
@@ -30,16 +45,6 @@ export const screen = {
     lockAsync(driving ? turning : OrientationLock.PORTRAIT_UP);
   },
 
-  async setDimmed(dimmed) {
-    if (dimmed) {
-      brightnessBefore ??= await Brightness.getBrightnessAsync();
-      await Brightness.setBrightnessAsync(DIMMED);
-    } else if (brightnessBefore !== null) {
-      const before = brightnessBefore;
-      brightnessBefore = null;
-      await (Platform.OS === 'android'
-        ? Brightness.restoreSystemBrightnessAsync()
-        : Brightness.setBrightnessAsync(before));
-    }
-  },
+  // In turn, or a dimming that is ended at once would come last and stay.
+  setDimmed: dimmed => inTurn(() => DIMMERS[Platform.OS](dimmed)),
 };

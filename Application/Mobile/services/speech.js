@@ -4,13 +4,19 @@ import {Platform} from 'react-native';
 
 const IOS_VOICES = {en: 'en-US', zh: 'zh-CN'};
 
+const PREPARATIONS = {
+  // A camera that takes the microphone replaces this mode, and does not put it back.
+  ios: () => setAudioModeAsync({playsInSilentMode: true, interruptionMode: 'mixWithOthers'}),
+  // Any first call starts the speech engine, which the first alert would otherwise wait for.
+  android: () => Speech.isSpeakingAsync(),
+};
+
 export const speech = {
-  /** Lets speech through iOS's silent switch. Call it before the camera takes the microphone. */
-  async prepare() {
-    // On Android this call would also turn the speakerphone on.
-    if (Platform.OS !== 'ios') return;
-    await setAudioModeAsync({playsInSilentMode: true, interruptionMode: 'mixWithOthers'});
-  },
+  /**
+   * Readies speech to sound at once, over music and through iOS's silent switch. Never call it while
+   * the camera has the microphone. If the system refuses, as it may in a call, speech is still tried.
+   */
+  prepare: () => PREPARATIONS[Platform.OS]().catch(() => {}),
 
   /** Speaks at once, cutting off whatever is being said. */
   async say(text, language) {
