@@ -1,8 +1,14 @@
 import {registerRootComponent} from 'expo';
 import App from './App';
 import * as device from './services';
+import {useFreshModules} from './services/useFreshModules';
 import {withEngine} from './tools/withEngine';
 
 const services = withEngine(device);
 
-registerRootComponent(() => <App services={services} />);
+function Root() {
+  useFreshModules();
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);

@@ -1,4 +1,5 @@
-import {render} from '@testing-library/react-native';
+import {render, renderHook} from '@testing-library/react-native';
+import {reloadAppAsync} from 'expo';
 import {setAudioModeAsync} from 'expo-audio';
 import * as Brightness from 'expo-brightness';
 import {launchImageLibraryAsync} from 'expo-image-picker';
@@ -18,6 +19,7 @@ import {picker} from '../services/picker';
 import {screen} from '../services/screen';
 import {sharing} from '../services/sharing';
 import {speech} from '../services/speech';
+import {useFreshModules} from '../services/useFreshModules';
 
 jest.mock('../services/files', () => ({
   files: {
@@ -26,6 +28,7 @@ jest.mock('../services/files', () => ({
     displayUri: async uri => (uri === 'gone' ? null : `file:///documents/${uri}`),
   },
 }));
+jest.mock('expo', () => ({...jest.requireActual('expo'), reloadAppAsync: jest.fn()}));
 jest.mock('expo-audio', () => ({setAudioModeAsync: jest.fn(async () => {})}));
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: jest.fn(),
@@ -168,6 +171,15 @@ describe('on Android', () => {
     await speech.say('注意前车', 'zh');
     expect(setAudioModeAsync).not.toHaveBeenCalled();
     expect(Speech.speak).toHaveBeenCalledWith('注意前车', {language: 'zh'});
+  });
+
+  test('a replaced activity reloads the app, and a first one or a render does not', () => {
+    const first = renderHook(useFreshModules);
+    first.rerender();
+    first.unmount();
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+    renderHook(useFreshModules);
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
   test('a camera screen turns even with auto-rotate off', () => {
