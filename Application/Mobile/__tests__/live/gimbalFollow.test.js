@@ -55,3 +55,16 @@ test('a gimbal that refuses a speed is stopped and shown as failed', async () =>
   expect(follow.store.getState()).toMatchObject({link: 'failed', following: false});
   expect(speed()).toEqual(STOPPED);
 });
+
+test('a refused stop is sent again at once, on reconnecting and on leaving', async () => {
+  const {follow, gimbal, report} = await following();
+  gimbal.setVelocity.mockClear().mockRejectedValue(new Error('busy'));
+  const stopsAfter = async step => {
+    step();
+    await jest.advanceTimersByTimeAsync(0);
+    return gimbal.setVelocity.mock.calls.splice(0).flat();
+  };
+  expect(await stopsAfter(follow.stop)).toEqual([STOPPED, STOPPED]);
+  expect(await stopsAfter(() => report('connected'))).toContain(STOPPED);
+  expect(await stopsAfter(follow.close)).toEqual([STOPPED]);
+});

@@ -20,14 +20,16 @@ export function createGimbalFollow({gimbal, detector}) {
     picture: null,
     targetBox: null,
   }));
+  // Null after a refusal, when nothing says what the motors are doing.
   let sent = STOPPED;
   let timer;
   let stopWatching;
 
   function send(speed) {
-    if (speed.pan === sent.pan && speed.tilt === sent.tilt) return;
+    if (speed.pan === sent?.pan && speed.tilt === sent.tilt) return;
     sent = speed;
     gimbal.setVelocity(speed).catch(() => {
+      sent = null;
       if (store.getState().link === 'connected') onLink({state: 'failed'});
     });
   }
@@ -48,7 +50,7 @@ export function createGimbalFollow({gimbal, detector}) {
   function onLink({state, name = null}) {
     const hadLink = ['connected', 'disconnected'].includes(store.getState().link);
     store.setState({link: state === 'searching' && hadLink ? 'disconnected' : state, name});
-    if (state !== 'connected') stop();
+    if (state !== 'connected' || !store.getState().following) stop();
   }
 
   const show = picture =>
@@ -72,6 +74,8 @@ export function createGimbalFollow({gimbal, detector}) {
     close() {
       stop();
       stopWatching?.();
+      stopWatching = null;
+      show(null);
     },
 
     start() {
