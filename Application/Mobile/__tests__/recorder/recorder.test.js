@@ -147,6 +147,8 @@ describe('clean-up', () => {
     expect(column(phone, 'durationSec')).toEqual([60, 60, 60, 60, 40]);
     expect(phone.state()).toMatchObject({status: 'idle', problem: 'full'});
     expect(phone.spoken).toEqual(['full']);
+    // A stop that the driver confirms only now must not say that nothing was recorded.
+    expect(await phone.recorder.stop()).toBe(true);
   });
 
   test('runs before recording, which does not start without room', async () => {

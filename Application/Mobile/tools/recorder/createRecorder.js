@@ -38,6 +38,7 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
   let camera = null;
   let capture = null;
   let run = null;
+  let finished = false;
 
   // Whatever a full disk still refuses stays where it is, for the next try.
   const fileLeftovers = () => reconcile(services).catch(() => {});
@@ -172,14 +173,14 @@ export function createRecorder({services, clock, announce, capBytes, setup}) {
     return Boolean(trip?.hasRecordings());
   }
 
-  /** Closes and files the last segment. Resolves to whether the trip left any recording. */
+  /** Closes and files the last segment. Resolves to whether the last trip left any recording. */
   async function stop(problem = null) {
     if (isRunning()) {
       set({status: 'stopping', problem});
       if (problem) announce(problem);
-      run.finished = finish();
+      finished = finish();
     }
-    return run?.finished ?? false;
+    return finished;
   }
 
   function changePhone(changes) {
