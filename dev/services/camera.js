@@ -6,6 +6,13 @@ import {openFeed} from '../camera/openFeed';
 import {photograph} from '../camera/photograph';
 import {CAMERA_FOLDER, recordCanvas} from '../camera/recordCanvas';
 
+/** A phone's camera opens only once its view is on screen, so it never holds up the first paint. */
+const onScreen = element =>
+  new Promise(resolve => {
+    const observer = new IntersectionObserver(() => resolve(observer.disconnect()));
+    observer.observe(element);
+  });
+
 function CameraView({ref, mode, small, muted, onReady, onError, style}) {
   const {feed, scenario, fileChosenAt} = useCamera();
   const {width, height} = useWindowDimensions();
@@ -21,7 +28,7 @@ function CameraView({ref, mode, small, muted, onReady, onError, style}) {
   useEffect(() => {
     let timer;
     let isOpen = true;
-    const opening = openFeed({feed, scenario, upright});
+    const opening = onScreen(canvas.current).then(() => openFeed({feed, scenario, upright}));
     const show = source => {
       if (!isOpen) return;
       if (useCamera.getState().fault === 'error') throw new Error('The camera failed.');

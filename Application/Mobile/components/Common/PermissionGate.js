@@ -1,8 +1,13 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colors, space} from '../../constants/theme';
 import {useServices} from '../../tools/ServicesContext';
 import {createTurns} from '../../tools/turns';
+import AppText from './AppText';
+import Button from './Button';
 import Card from './Card';
+import Icon from './Icon';
 import Screen from './Screen';
 import StateView from './StateView';
 
@@ -37,26 +42,36 @@ export default function PermissionGate({needs, title, children}) {
   const {t} = useTranslation();
   const {permissions} = useServices();
   const refused = useRefused(needs);
-  if (refused?.length === 0) return children;
+  // The answer mostly comes within a frame or two, so anything drawn here would only flash.
+  if (!refused) return null;
+  if (refused.length === 0) return children;
+  const openSettings = (
+    <Button
+      icon="gear"
+      title={t('common.permission.openSettings')}
+      onPress={permissions.openSettings}
+    />
+  );
   return (
-    <Screen title={title}>
-      {refused ? (
+    <Screen title={title} footer={openSettings}>
+      <View style={styles.middle}>
+        <StateView icon="lock" tone="warning" title={t('common.permission.title')} />
         <Card>
-          <StateView
-            icon={ICONS[refused[0]]}
-            tone="warning"
-            title={t('common.permission.title')}
-            text={refused.map(name => t(`common.permission.${name}`)).join('\n')}
-            action={{
-              title: t('common.permission.openSettings'),
-              icon: 'gear',
-              onPress: permissions.openSettings,
-            }}
-          />
+          {refused.map(name => (
+            <View key={name} style={styles.need}>
+              <Icon name={ICONS[name]} color={colors.warning} style={styles.icon} />
+              <AppText style={styles.reason}>{t(`common.permission.${name}`)}</AppText>
+            </View>
+          ))}
         </Card>
-      ) : (
-        <StateView loading />
-      )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  middle: {marginVertical: 'auto'},
+  need: {alignItems: 'center', flexDirection: 'row', gap: space.md},
+  icon: {textAlign: 'center', width: 24},
+  reason: {flex: 1},
+});
