@@ -158,18 +158,21 @@ test('settings start a muted recording on opening, and going back asks first', a
   phone,
 }) => {
   await phone.open({controls: {camera: {fps: 10}}});
+  const display = () => page.evaluate(() => window.devControls.display.getState());
   await phone.button('Record').click();
+  await phone.button('Dim screen').click();
   await phone.button('Settings').click();
+  await expect.poll(display).toEqual({driving: false, dimmed: false});
   await page.getByRole('switch', {name: 'Record on opening'}).click();
   await page.getByRole('switch', {name: 'Record sound'}).click();
   await phone.restart();
   await phone.button('Record').click();
   await expect(page.getByRole('timer')).toContainText('REC');
 
-  const display = () => page.evaluate(() => window.devControls.display.getState());
+  const place = await phone.button('Save moment').boundingBox();
   await phone.button('Dim screen').click();
   await expect.poll(display).toEqual({driving: true, dimmed: true});
-  await expect(phone.button('Save moment')).toBeVisible();
+  expect(await phone.button('Save moment').boundingBox()).toEqual(place);
   await phone.button('Back').click();
   await phone.button('Keep recording').click();
   await expect(page.getByRole('timer')).toContainText('REC');

@@ -7,6 +7,7 @@ import {cameraFiles, nowOf, openLive, PICTURE_MS, watchFor} from '../support/liv
 
 const TILE = 'Slow-Vehicle Warning';
 const SPOKEN = 'Slow down. Slow vehicle ahead.';
+const NOT_WATCHING = 'The warning is not watching the road.';
 
 const status = page => page.getByRole('status').filter({visible: true});
 const cover = page => page.getByRole('alert').filter({hasText: 'Slow down'});
@@ -102,7 +103,7 @@ test('the earlier alert, off by default, leaves 2.4 s when the car ahead brakes 
   expect(startedAt + IMPACT_MS - alert.at).toBeGreaterThanOrEqual(2400);
 });
 
-test('it says so when pictures stop or come too slowly, and recovers by itself', async ({
+test('it says so when pictures slow or stop, recovers, and says so when the app is left', async ({
   page,
   phone,
 }) => {
@@ -130,7 +131,7 @@ test('it says so when pictures stop or come too slowly, and recovers by itself',
       afterASecond(() => phone.events('spoken')),
       {intervals: [50]},
     )
-    .toMatchObject([{text: 'The warning is not watching the road.'}]);
+    .toMatchObject([{text: NOT_WATCHING}]);
 
   await phone.set('camera', {fault: 'none'});
   await expect
@@ -139,6 +140,10 @@ test('it says so when pictures stop or come too slowly, and recovers by itself',
       timeout: 120_000,
     })
     .toBe('Watching');
+
+  const said = (await phone.events('spoken')).length;
+  await phone.set('device', {active: false});
+  expect((await phone.events('spoken')).slice(said)).toMatchObject([{text: NOT_WATCHING}]);
 });
 
 test('the screen has no serious accessibility finding', async ({page, phone}) => {

@@ -12,7 +12,7 @@ export default function Speed({fix}) {
       role="img"
       aria-label={kmh === null ? t('record.speedUnknown') : t('record.speed', {kmh})}
       style={styles.speed}>
-      <AppText variant="display" numeric maxFontSizeMultiplier={1.2}>
+      <AppText variant="display" numeric>
         {kmh ?? '–'}
       </AppText>
       <AppText variant="caption" style={styles.unit}>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Badge from '../Common/Badge';
-import Banner from '../Common/Banner';
+import Notice from '../Common/Live/Notice';
 
 function hintOf({following, isLost, picture}) {
   if (!picture) return {name: 'starting', icon: 'hourglass-half'};
@@ -18,23 +18,21 @@ export default function FollowNotice({follow, pace}) {
   if (link !== 'connected') {
     const isSearching = link === 'searching';
     return (
-      <Banner
+      <Notice
         tone={isSearching ? 'accent' : 'danger'}
         icon={isSearching ? 'magnifying-glass' : 'link-slash'}
         text={t(`gimbal.linkText.${link}`)}
         action={!isSearching && {title: t('common.retry'), onPress: follow.search}}
-        style={styles.banner}
       />
     );
   }
   if (!['starting', 'live'].includes(pace)) {
-    return <Banner tone="danger" text={t(`gimbal.fault.${pace}`)} style={styles.banner} />;
+    return <Notice tone="danger" text={t(`gimbal.fault.${pace}`)} />;
   }
   const {name, ...look} = hintOf(follow);
   return <Badge label={t(`gimbal.hint.${name}`)} {...look} style={styles.badge} />;
 }
 
 const styles = StyleSheet.create({
-  banner: {alignSelf: 'center', maxWidth: 440, width: '100%'},
   badge: {alignSelf: 'center'},
 });

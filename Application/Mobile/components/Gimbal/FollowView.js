@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import {colors, radius, space, target} from '../../constants/theme';
 import {useGimbalSettings} from '../../tools/live/liveSettings';
 import Button from '../Common/Button';
+import DrivingScreen from '../Common/Live/DrivingScreen';
 import LiveCamera from '../Common/Live/LiveCamera';
 import StatusRow from '../Common/Live/StatusRow';
+import useIsLandscape from '../Common/Live/useIsLandscape';
 import Pills from '../Common/Pills';
-import useDrivingScreen from '../Common/useDrivingScreen';
 import FollowNotice from './FollowNotice';
 import NotSupported from './NotSupported';
 import SteeringDialog from './SteeringDialog';
@@ -25,17 +25,16 @@ const LINK_TONES = {
 
 export default function FollowView() {
   const {t} = useTranslation();
-  const {width, height} = useWindowDimensions();
+  const landscape = useIsLandscape();
   const kind = useGimbalSettings(settings => settings.kind);
   const follow = useGimbalFollow();
   const {link, name, following} = follow;
   const [pace, setPace] = useState('starting');
   const [isAdjusting, setIsAdjusting] = useState(false);
-  useDrivingScreen();
 
   if (link === 'unsupported') return <NotSupported />;
-  return (
-    <View style={styles.screen}>
+  const picture = (
+    <>
       <LiveCamera onPicture={follow.analyse} onPace={setPace} />
       <Targets
         kind={kind}
@@ -43,7 +42,12 @@ export default function FollowView() {
         targetBox={follow.targetBox}
         onChoose={follow.choose}
       />
-      <SafeAreaView style={styles.overlay}>
+    </>
+  );
+
+  return (
+    <>
+      <DrivingScreen picture={picture}>
         <StatusRow
           tone={LINK_TONES[link]}
           label={[t(`gimbal.link.${link}`), name].filter(Boolean).join(' · ')}
@@ -54,7 +58,7 @@ export default function FollowView() {
           }}
         />
         <FollowNotice follow={follow} pace={pace} />
-        <View style={[styles.foot, width > height && styles.across]}>
+        <View style={[styles.foot, landscape && styles.across]}>
           <Pills
             label={t('gimbal.target')}
             options={Object.entries(KIND_ICONS).map(([value, icon]) => ({
@@ -77,17 +81,15 @@ export default function FollowView() {
             />
           </View>
         </View>
-      </SafeAreaView>
+      </DrivingScreen>
       {isAdjusting && <SteeringDialog onClose={() => setIsAdjusting(false)} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {backgroundColor: colors.black, flex: 1},
-  overlay: {flex: 1, gap: space.sm, padding: space.lg, pointerEvents: 'box-none'},
   foot: {gap: space.md, marginTop: 'auto', pointerEvents: 'box-none'},
-  across: {alignItems: 'flex-end', flexDirection: 'row', justifyContent: 'space-between'},
+  across: {alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between'},
   kinds: {flexShrink: 1, justifyContent: 'center'},
   // A disabled button is see-through.
   backing: {backgroundColor: colors.card, borderRadius: radius.pill},

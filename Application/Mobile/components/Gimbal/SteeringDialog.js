@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {useGimbalSettings} from '../../tools/live/liveSettings';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
+import ChoiceRow from '../Common/ChoiceRow';
 import Dialog from '../Common/Dialog';
-import Pills from '../Common/Pills';
 import SliderField from '../Common/SliderField';
 import SwitchRow from '../Common/SwitchRow';
 
@@ -20,12 +20,18 @@ export default function SteeringDialog({onClose}) {
   });
   return (
     <Dialog title={t('gimbal.steering.title')} onClose={onClose}>
-      <Pills
-        label={t('gimbal.steering.direction')}
-        options={AXES.map(value => ({value, label: t(`gimbal.steering.axes.${value}`)}))}
-        {...setting('axes')}
-      />
       <View>
+        <ChoiceRow
+          icon="up-down-left-right"
+          title={t('gimbal.steering.direction')}
+          options={AXES.map(value => ({value, label: t(`gimbal.steering.axes.${value}`)}))}
+          {...setting('axes')}
+        />
+        <SliderField
+          label={t('gimbal.steering.sensitivity')}
+          {...SENSITIVITY}
+          {...setting('sensitivity')}
+        />
         <SwitchRow
           icon="left-right"
           title={t('gimbal.steering.invertPan')}
@@ -38,11 +44,6 @@ export default function SteeringDialog({onClose}) {
         />
         <AppText variant="caption">{t('gimbal.steering.invertText')}</AppText>
       </View>
-      <SliderField
-        label={t('gimbal.steering.sensitivity')}
-        {...SENSITIVITY}
-        {...setting('sensitivity')}
-      />
       <Button title={t('common.done')} onPress={onClose} />
     </Dialog>
   );

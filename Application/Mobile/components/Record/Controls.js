@@ -3,12 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {target} from '../../constants/theme';
 import {useRecorderSettings} from '../../tools/recorder/recorderSettings';
 import IconButton from '../Common/IconButton';
-import RecordButton from './RecordButton';
+import RecordButton, {RECORD_BUTTON_SIZE} from './RecordButton';
 
-/** The record button between mute and dim. */
-export default function Controls({landscape, onDim, ...button}) {
+/** The record button between mute and dim. They keep their room, so that "Save moment" never moves. */
+export default function Controls({landscape, hidden, onDim, ...button}) {
   const {t} = useTranslation();
   const muted = useRecorderSettings(settings => settings.muted);
+  if (hidden) return <View style={styles.room} />;
   return (
     <View style={[styles.controls, !landscape && styles.across]}>
       <IconButton
@@ -26,5 +27,6 @@ export default function Controls({landscape, onDim, ...button}) {
 
 const styles = StyleSheet.create({
   controls: {alignItems: 'center', justifyContent: 'space-around'},
+  room: {height: RECORD_BUTTON_SIZE, pointerEvents: 'none', width: RECORD_BUTTON_SIZE},
   across: {flexDirection: 'row'},
 });

@@ -1,8 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {colors, radius} from '../../constants/theme';
 import Spinner from '../Common/Spinner';
 import Touchable from '../Common/Touchable';
+
+export const RECORD_BUTTON_SIZE = 92;
+
+const MORPH = {transitionDuration: 200, transitionProperty: ['borderRadius', 'transform']};
 
 export default function RecordButton({status, onStart, onStop}) {
   const {t} = useTranslation();
@@ -16,7 +21,7 @@ export default function RecordButton({status, onStart, onStop}) {
       {status === 'stopping' ? (
         <Spinner size="large" color={colors.text} />
       ) : (
-        <View style={[styles.mark, !isIdle && styles.square]} />
+        <Animated.View style={[styles.mark, !isIdle && styles.square, MORPH]} />
       )}
     </Touchable>
   );
@@ -29,10 +34,10 @@ const styles = StyleSheet.create({
     borderColor: colors.text,
     borderRadius: radius.pill,
     borderWidth: 4,
-    height: 92,
+    height: RECORD_BUTTON_SIZE,
     justifyContent: 'center',
-    width: 92,
+    width: RECORD_BUTTON_SIZE,
   },
-  mark: {backgroundColor: colors.dangerFill, borderRadius: radius.pill, height: 72, width: 72},
-  square: {borderRadius: radius.sm, height: 36, width: 36},
+  mark: {backgroundColor: colors.dangerFill, borderRadius: 36, height: 72, width: 72},
+  square: {borderRadius: radius.lg, transform: [{scale: 0.5}]},
 });

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useRecorderSettings} from '../../tools/recorder/recorderSettings';
-import Banner from '../Common/Banner';
+import Notice from '../Common/Live/Notice';
 
 /** Says why nothing, or no sound, is being recorded. */
 export default function RecorderNotice({recorder: {problem, running, setup}}) {
@@ -15,7 +15,7 @@ export default function RecorderNotice({recorder: {problem, running, setup}}) {
       onPress: () => navigation.popTo('Tabs', {screen: 'Videos'}),
     };
     return (
-      <Banner
+      <Notice
         tone="danger"
         title={t('record.notRecording')}
         text={t(
@@ -29,6 +29,6 @@ export default function RecorderNotice({recorder: {problem, running, setup}}) {
   }
   return (
     setup.isMicrophoneBusy &&
-    !muted && <Banner tone="warning" icon="microphone-slash" text={t('record.silent')} />
+    !muted && <Notice tone="warning" icon="microphone-slash" text={t('record.silent')} />
   );
 }

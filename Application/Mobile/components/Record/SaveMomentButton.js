@@ -17,10 +17,10 @@ export default function SaveMomentButton({moment, onPress}) {
       style={[styles.button, moment && styles.saved]}>
       <Icon name={moment ? 'circle-check' : 'lock'} size={20} color={color} />
       <View style={styles.words}>
-        <AppText variant="heading" color={color} maxFontSizeMultiplier={1.4}>
+        <AppText variant="heading" color={color}>
           {t(moment ? `record.moment.${moment.kind}` : 'record.saveMoment')}
         </AppText>
-        <AppText variant="caption" color={colors.text} maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" color={colors.text}>
           {t('record.moment.text', {seconds: MOMENT_SEC})}
         </AppText>
       </View>
@@ -35,11 +35,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     flex: 1,
     flexDirection: 'row',
-    gap: space.md,
+    gap: space.sm,
     justifyContent: 'center',
     maxWidth: 300,
     minHeight: target.driving,
-    paddingHorizontal: space.md,
+    padding: space.sm,
   },
   saved: {backgroundColor: tones.success.ground, borderColor: tones.success.color, borderWidth: 1},
   words: {flexShrink: 1},

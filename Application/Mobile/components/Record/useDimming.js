@@ -1,19 +1,17 @@
 import {useEffect, useState} from 'react';
 import {useRecorderSettings} from '../../tools/recorder/recorderSettings';
 import {useServices} from '../../tools/ServicesContext';
+import useIsInFront from '../Common/Live/useIsInFront';
 
 export const AUTO_DIM_SEC = 15;
 
 /** Whether the screen is dimmed, and the way to change it. Any trouble brightens it. */
 export default function useDimming({status, problem}) {
-  const {screen, lifecycle} = useServices();
+  const {screen} = useServices();
   const autoDim = useRecorderSettings(settings => settings.autoDim);
   const [wanted, setWanted] = useState(false);
-  const [active, setActive] = useState(true);
-  // On iOS the brightness outlasts the app's time in front.
-  const dimmed = wanted && active && !problem;
-
-  useEffect(() => lifecycle.watch(setActive), [lifecycle]);
+  // The brightness would outlast this screen's time in front, and on iOS the app's.
+  const dimmed = useIsInFront() && wanted && !problem;
 
   useEffect(() => {
     if (!autoDim || wanted || status !== 'recording') return undefined;

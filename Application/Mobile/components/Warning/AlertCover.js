@@ -9,10 +9,10 @@ export default function AlertCover() {
   return (
     <View accessible role="alert" style={[StyleSheet.absoluteFill, styles.cover]}>
       <Icon name="triangle-exclamation" size={128} />
-      <AppText variant="display" centred maxFontSizeMultiplier={1.3}>
+      <AppText variant="display" centred>
         {t('warning.alert.title')}
       </AppText>
-      <AppText variant="title" centred maxFontSizeMultiplier={1.3}>
+      <AppText variant="title" centred>
         {t('warning.alert.text')}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
 import {ALERT_GROWTH} from '@kerbsight/engine/live/alert.js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {colors, space, surface} from '../../constants/theme';
 import AppText from '../Common/AppText';
 import approachOf from './approachOf';
@@ -10,6 +11,8 @@ const BARS = Array.from({length: 9}, (_, index) =>
   index ? (index * ALERT_GROWTH) / 6 : -Infinity,
 );
 const colorOf = index => approachOf(((index + 0.5) * ALERT_GROWTH) / 6).color;
+// Pictures may come only three times a second.
+const EASE = {transitionDuration: 180, transitionProperty: 'backgroundColor'};
 
 /** `growth` is null with no vehicle ahead. A meter that `isBlind` claims nothing about the road. */
 export default function ApproachMeter({growth, isBlind}) {
@@ -27,17 +30,15 @@ export default function ApproachMeter({growth, isBlind}) {
       aria-valuenow={lit}
       aria-valuetext={text}
       style={styles.meter}>
-      <AppText variant="kicker" maxFontSizeMultiplier={1.2}>
-        {t('warning.approach.title')}
-      </AppText>
-      <AppText variant="heading" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <AppText variant="kicker">{t('warning.approach.title')}</AppText>
+      <AppText variant="heading" color={color} numberOfLines={1}>
         {text}
       </AppText>
       <View style={styles.bars}>
         {BARS.map((least, index) => (
-          <View
+          <Animated.View
             key={least}
-            style={[styles.bar, index < lit && {backgroundColor: colorOf(index)}]}
+            style={[styles.bar, index < lit && {backgroundColor: colorOf(index)}, EASE]}
           />
         ))}
       </View>

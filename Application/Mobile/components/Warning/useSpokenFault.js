@@ -1,19 +1,27 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../tools/ServicesContext';
+import useIsInFront from '../Common/Live/useIsInFront';
 
 const LASTING_MS = 8000;
 
-/** The driver's eyes are on the road, so a fault that lasts is also said aloud, once. */
-export default function useSpokenFault(hasFault) {
+/**
+ * At speed the driver's eyes are on the road, so it is said aloud when the warning stays blind, and
+ * when the app goes to the back, where it has no camera.
+ */
+export default function useSpokenFault({isAtSpeed, isBlind}) {
   const {t, i18n} = useTranslation();
-  const {speech} = useServices();
+  const {speech, lifecycle} = useServices();
+  const isReliedOn = useIsInFront() && isAtSpeed;
+  const tell = useEffectEvent(() => speech.say(t('warning.spoken.fault'), i18n.language));
+
   useEffect(() => {
-    if (!hasFault) return undefined;
-    const timer = setTimeout(
-      () => speech.say(t('warning.spoken.fault'), i18n.language),
-      LASTING_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [hasFault, speech, t, i18n]);
+    if (!isReliedOn) return undefined;
+    const timer = isBlind ? setTimeout(() => tell(), LASTING_MS) : undefined;
+    const stopWatching = lifecycle.watch(active => active || tell());
+    return () => {
+      clearTimeout(timer);
+      stopWatching();
+    };
+  }, [lifecycle, isReliedOn, isBlind]);
 }

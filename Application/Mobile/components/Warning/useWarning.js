@@ -16,6 +16,11 @@ export default function useWarning(gpsFix) {
   const [isAlerting, setIsAlerting] = useState(false);
   const fix = gpsFix && !gpsFix.stale ? {sec: gpsFix.at / 1000, kmh: gpsFix.kmh} : null;
 
+  // Recording leaves iOS's audio session set up for the microphone.
+  useEffect(() => {
+    speech.prepare();
+  }, [speech]);
+
   useEffect(() => {
     if (!isAlerting) return undefined;
     const timer = setTimeout(() => setIsAlerting(false), ALERT_SHOWN_MS);
@@ -27,7 +32,7 @@ export default function useWarning(gpsFix) {
     const {lead, ...size} = await detector.watchRoad(uri, {sec, session}, {signal});
     const {early} = useWarningSettings.getState();
     judged.current = judgeFrame(judged.current, {sec, lead, fix, early});
-    setSeen(lead?.isLikely ? {size, lead, growth: judged.current.growth} : null);
+    setSeen(lead?.isLikely ? {size, box: lead.box, growth: judged.current.growth} : null);
     if (judged.current.alert) {
       speech.say(t('warning.spoken.alert'), i18n.language);
       setIsAlerting(true);

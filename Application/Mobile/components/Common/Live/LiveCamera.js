@@ -26,7 +26,7 @@ function OpenCamera({onPicture, onPace, onReopen}) {
       report('noCamera');
       return after(REOPEN_MS, () => reopen());
     }
-    const stop = pollPictures(
+    return pollPictures(
       services,
       {takePicture: async () => view.current.takePicture()},
       {
@@ -35,10 +35,6 @@ function OpenCamera({onPicture, onPace, onReopen}) {
         onCameraFault: () => setState('failed'),
       },
     );
-    return () => {
-      stop();
-      report('starting');
-    };
   }, [services, state]);
 
   return (
@@ -59,9 +55,12 @@ function OpenCamera({onPicture, onPace, onReopen}) {
  */
 export default function LiveCamera(props) {
   const [openings, setOpenings] = useState(0);
+  const isInFront = useIsInFront();
+  const startOver = useEffectEvent(() => props.onPace('starting'));
+  useEffect(() => {
+    if (!isInFront) startOver();
+  }, [isInFront]);
   return (
-    useIsInFront() && (
-      <OpenCamera key={openings} {...props} onReopen={() => setOpenings(openings + 1)} />
-    )
+    isInFront && <OpenCamera key={openings} {...props} onReopen={() => setOpenings(openings + 1)} />
   );
 }

@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {radius, space, surface, target} from '../../../constants/theme';
+import IconButton from '../IconButton';
+
+/** The top of a camera screen: back, a pill with `children`, and the IconButton of any `action`. */
+export default function TopBar({role, action, children}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon="chevron-left"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <View accessible role={role} style={styles.pill}>
+        {children}
+      </View>
+      {action ? <IconButton {...action} /> : <View style={styles.balance} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: space.sm,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    ...surface,
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: space.sm,
+    minHeight: target.normal,
+    paddingHorizontal: space.lg,
+  },
+  // Gives way before the pill does.
+  balance: {flexShrink: 1000, width: target.normal},
+});
