@@ -1,12 +1,18 @@
 const GROUND = '#010914';
 const ID = 'app.kerbsight';
 const {ios: texts} = require('./locales/en/system.json');
+const {version} = require('./package.json');
+
+// The stores want a higher number with each upload. Expo's default, 1, would also count as a build
+// that was once sold, and so give every new iPhone VIP for life.
+const [major, minor, patch] = version.split('.').map(Number);
+const build = Number(process.env.BUILD_NUMBER || major * 10_000 + minor * 100 + patch);
 
 module.exports = {
   name: 'Kerbsight',
   slug: 'kerbsight',
   scheme: 'kerbsight',
-  version: require('./package.json').version,
+  version,
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'dark',
@@ -15,6 +21,7 @@ module.exports = {
   locales: {en: './locales/en/system.json', 'zh-Hans': './locales/zh/system.json'},
   ios: {
     bundleIdentifier: ID,
+    buildNumber: String(build),
     appleTeamId: process.env.APPLE_TEAM_ID,
     deploymentTarget: '17.0',
     config: {usesNonExemptEncryption: false},
@@ -25,6 +32,7 @@ module.exports = {
   },
   android: {
     package: ID,
+    versionCode: build,
     // Drives show where people live and work, so they stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0A1424'},
@@ -46,7 +54,8 @@ module.exports = {
     ].map(name => `android.permission.${name}`),
   },
   plugins: [
-    ['expo-build-properties', {android: {minSdkVersion: 29}}],
+    // An app built with Xcode 27 stops at launch unless it uses scenes.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}, android: {minSdkVersion: 29}}],
     [
       'expo-splash-screen',
       {image: './assets/splash.png', imageWidth: 180, backgroundColor: GROUND},

@@ -12,6 +12,13 @@ import {spawnExpo} from '../scripts/expo.js';
 const MOBILE = fileURLToPath(new URL('../../Application/Mobile', import.meta.url));
 const PAGE_FOLDERS = {ios: 'ios/Kerbsight/pages', android: 'android/app/src/main/assets/pages'};
 const NOT_SHIPPED = /(^|\/)(dev|test|__tests__)\//;
+// Chromium and Node have these, so no other test fails on them. Hermes and React Native do not.
+const NOT_ON_PHONES = [
+  /\.(toSorted|throwIfAborted)\(/,
+  /\b((Object|Map)\.groupBy|Array\.fromAsync|signal\.reason)\b/,
+  /\.(keys|values|entries)\(\)\s*\.(?!next\()\w+\(/,
+  /\bIntl\.(Segmenter|ListFormat|RelativeTimeFormat|DisplayNames|Locale)\b/,
+];
 
 async function expo(...args) {
   const [exitCode] = await once(
@@ -24,9 +31,14 @@ async function expo(...args) {
 function checkScript(exported, platform) {
   const folder = join(exported, '_expo/static/js', platform);
   const map = readdirSync(folder).find(file => file.endsWith('.map'));
-  const own = JSON.parse(readFileSync(join(folder, map))).sources.filter(
-    source => !source.includes('node_modules'),
-  );
+  const {sources, sourcesContent} = JSON.parse(readFileSync(join(folder, map)));
+  const own = sources.filter(source => !source.includes('node_modules'));
+  for (const source of own) {
+    for (const pattern of NOT_ON_PHONES) {
+      const [use] = sourcesContent[sources.indexOf(source)].match(pattern) ?? [];
+      assert.ok(!use, `${source} uses ${use}, which a phone lacks`);
+    }
+  }
   assert.deepEqual(
     own.filter(source => NOT_SHIPPED.test(source)),
     [],
@@ -77,6 +89,11 @@ try {
   assert.match(
     readFileSync(join(MOBILE, 'ios/Kerbsight.xcodeproj/project.pbxproj'), 'utf8'),
     /pages in Resources/,
+  );
+  // Xcode 27 builds an app that stops at launch without it.
+  assert.match(
+    readFileSync(join(MOBILE, 'ios/Kerbsight/Info.plist'), 'utf8'),
+    /UIApplicationSceneManifest/,
   );
   console.log(
     'The iOS and Android bundles hold the engine, its models and the map, and nothing from dev/ or tests.',
