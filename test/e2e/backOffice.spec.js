@@ -100,7 +100,12 @@ test('every page is accessible on a desktop, in English', async ({page, office})
   await checkEveryPage(page, office);
 });
 
-test('every page fits a phone, in Chinese, with the sidebar folded', async ({page, office}) => {
+test('every page fits a phone, in Chinese and in large text, with the sidebar folded', async ({
+  page,
+  office,
+}) => {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', {fontSizes: {standard: 32}});
   await page.setViewportSize({width: 360, height: 640});
   await signInToBackOffice(page, office.url);
   await expect(page.getByRole('navigation', {name: 'Menu'})).toBeHidden();
@@ -109,5 +114,6 @@ test('every page fits a phone, in Chinese, with the sidebar folded', async ({pag
   await page.getByRole('link', {name: '审核队列'}).click();
   await expect(title(page)).toHaveText('审核队列');
   await expect(page.getByRole('navigation', {name: '菜单'})).toBeHidden();
+  await expect(page.locator('body')).toHaveCSS('font-size', '30px');
   await checkEveryPage(page, office);
 });

@@ -1,8 +1,13 @@
 .spot-summary {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 14px;
-  max-width: 440px;
+  gap: 8px 14px;
+  max-width: 30rem;
+}
+
+.spot-summary > div {
+  flex: 1 1 8rem;
 }
 
 .spot-summary img {

@@ -19,12 +19,16 @@
   border-top: var(--line);
 }
 
+.table .badge {
+  white-space: nowrap;
+}
+
 .table tbody tr:hover {
   background: var(--raised);
 }
 
 /* Too narrow for columns: each row becomes a card of labelled lines. */
-@media (width < 700px) {
+@media (width < 44em) {
   .table thead,
   .table td:empty {
     display: none;
@@ -42,16 +46,13 @@
 
   .table td {
     display: flex;
+    flex-wrap: wrap;
     align-items: center;
     justify-content: space-between;
-    gap: 16px;
+    gap: 0 16px;
     padding: 0;
     border: 0;
     word-break: keep-all;
-  }
-
-  .table td + td {
-    text-align: right;
   }
 
   .table td + td::before {

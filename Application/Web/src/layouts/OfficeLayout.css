@@ -1,6 +1,7 @@
+/* At the usual text size the sidebar is 260 px wide and folds under 900 px. */
 .office {
   display: grid;
-  grid-template-columns: 260px minmax(0, 1fr);
+  grid-template-columns: 17.33rem minmax(0, 1fr);
   min-height: 100dvh;
 }
 
@@ -87,7 +88,7 @@
   margin-top: 8px;
 }
 
-@media (width < 900px) {
+@media (width < 56.25em) {
   .office {
     display: block;
   }

@@ -15,8 +15,8 @@
 }
 
 .period .pill {
-  flex: 1;
-  padding: 0 10px;
+  flex: 0 0 3.6rem;
+  padding: 0;
 }
 
 .period .button {

@@ -10,7 +10,7 @@
 
 .thumbs {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(88px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(5.8rem, 1fr));
   gap: 8px;
 }
 
@@ -44,9 +44,19 @@
 
 .details {
   display: grid;
-  grid-template-columns: minmax(96px, 1fr) 3fr;
+  grid-template-columns: minmax(6.4rem, 1fr) 3fr;
   align-items: baseline;
   gap: 10px 16px;
+}
+
+@media (width < 44em) {
+  .details {
+    display: block;
+  }
+
+  .details dd + dt {
+    margin-top: 10px;
+  }
 }
 
 .check {

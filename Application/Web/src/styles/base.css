@@ -149,7 +149,7 @@ th {
   color: var(--tone);
   font-size: 0.8rem;
   font-weight: 600;
-  white-space: nowrap;
+  overflow-wrap: normal;
 }
 
 .banner {
@@ -172,12 +172,12 @@ th {
   pointer-events: none;
 }
 
-@media (width < 1100px) {
+@media (width < 69em) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }
 }
-@media (pointer: coarse), (width < 700px) {
+@media (pointer: coarse), (width < 44em) {
   kbd {
     display: none;
   }

@@ -17,13 +17,14 @@ button {
   justify-content: center;
   gap: 8px;
   min-height: 44px;
-  padding: 0 16px;
+  padding: 6px 16px;
   border: var(--line);
   border-radius: var(--radius-control);
   background: var(--raised);
   color: var(--text);
   font-weight: 600;
-  white-space: nowrap;
+  text-align: center;
+  overflow-wrap: normal;
 }
 :is(.button, .pill):hover {
   border-color: var(--secondary);
@@ -144,6 +145,6 @@ legend {
 
 .search {
   display: flex;
-  flex: 0 1 340px;
+  flex: 0 1 27rem;
   gap: 8px;
 }
