@@ -12,6 +12,8 @@ export default function TextField({label, aside, hint, error, multiline, style, 
         maxFontSizeMultiplier={textScale.most}
         multiline={multiline}
         placeholderTextColor={colors.secondary}
+        // It grows instead: iOS never brings an input that scrolls above the keyboard.
+        scrollEnabled={false}
         style={[styles.input, multiline && styles.tall, error && styles.invalid]}
         {...input}
       />
