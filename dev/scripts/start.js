@@ -20,11 +20,13 @@ async function startApi() {
   }
 }
 
+const EXPO_CHATTER = /^$|Skipping web setup|Logs for your project/;
+
 /** Relays Expo's output, and resolves once its server answers. */
 const whenListening = expo =>
   new Promise(resolve =>
     createInterface(expo.stdout).on('line', line =>
-      line.includes('Waiting on') ? resolve() : line && console.log(line),
+      line.includes('Waiting on') ? resolve() : EXPO_CHATTER.test(line) || console.log(line),
     ),
   );
 

@@ -4,11 +4,11 @@ import {containing, firstRow, pageOf, rows, write} from './query.js';
 /** Moderators see neither drafts nor what their authors took back. */
 export const MODERATED_STATUSES = ['pending', 'approved', 'rejected', 'hidden'];
 
-const PUBLIC_COLUMNS = `spots.id, lat, lng, address_text AS addressText, description,
+const PUBLISHED_FIELDS = `spots.id, lat, lng, address_text AS addressText, description,
   free_conditions AS freeConditions, hours, max_stay_minutes AS maxStayMinutes,
   first_approved_at AS firstApprovedAt, updated_at AS updatedAt`;
 
-const COLUMNS = `${PUBLIC_COLUMNS}, author_id AS authorId, status, revision,
+const COLUMNS = `${PUBLISHED_FIELDS}, author_id AS authorId, status, revision,
   valid_chars AS validChars, reward_eligible AS rewardEligible, reject_reason AS rejectReason,
   spots.created_at AS createdAt, submitted_at AS submittedAt,
   EXISTS (SELECT 1 FROM entitlements WHERE spot_id = spots.id) AS rewardGranted`;
@@ -104,7 +104,7 @@ async function selectByIds(db, columns, ids, statuses) {
   return rows(db, sql, [ids, statuses]);
 }
 
-export const getPublishedSpots = (db, ids) => selectByIds(db, PUBLIC_COLUMNS, ids, ['approved']);
+export const getPublishedSpots = (db, ids) => selectByIds(db, PUBLISHED_FIELDS, ids, ['approved']);
 
 export const getModeratedSpots = async (db, ids) =>
   (await selectByIds(db, COLUMNS, ids, MODERATED_STATUSES)).map(toSpot);
