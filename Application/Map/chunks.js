@@ -1,2 +1,2 @@
 /** A page on file:// cannot read ranges of a file, so each archive is bundled in pieces this long. */
-export const CHUNK_BYTES = 256 * 1024;
+export const CHUNK_BYTES = 64 * 1024;

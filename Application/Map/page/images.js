@@ -1,5 +1,4 @@
-import {palette, PIN_TONES} from './palette.js';
-import {FONT} from './style.js';
+import {FONT, palette, PIN_TONES} from './palette.js';
 
 const PIXEL_RATIO = Math.ceil(window.devicePixelRatio);
 const font = (weight, size) => `${weight} ${size}px ${FONT.join()}`;

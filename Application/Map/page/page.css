@@ -39,6 +39,16 @@ html {
   border-radius: 12px;
 }
 
+#position {
+  width: 13px;
+  height: 13px;
+  border: 2.5px solid #fff;
+  border-radius: 50%;
+  background: #2f8cff;
+  box-shadow: 0 0 0 11px rgb(47 140 255 / 22%);
+  pointer-events: none;
+}
+
 .maplibregl-ctrl-group {
   filter: invert(0.92);
 }

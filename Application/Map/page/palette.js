@@ -1,3 +1,5 @@
+export const FONT = ['Roboto', 'system-ui'];
+
 /** The app's navy, stretched into the tones that a street map needs. */
 export const palette = {
   ground: '#010914',
@@ -6,7 +8,7 @@ export const palette = {
   green: '#0F2F30',
   site: '#111F35',
   sand: '#22293A',
-  building: '#182841',
+  building: '#14233A',
   path: '#1B2C46',
   street: '#263B5B',
   avenue: '#36527D',

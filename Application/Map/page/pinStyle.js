@@ -1,18 +1,14 @@
-import {palette, PIN_TONES} from './palette.js';
-import {FONT} from './style.js';
-
-const empty = {type: 'geojson', data: {type: 'FeatureCollection', features: []}};
+import {FONT, palette, PIN_TONES} from './palette.js';
 
 export const PIN_SOURCES = {
   pins: {
-    ...empty,
+    type: 'geojson',
     cluster: true,
     clusterRadius: 56,
     clusterMaxZoom: 16,
     clusterProperties: {anyFree: ['any', ['==', ['get', 'tone'], 'free']]},
   },
-  chosen: empty,
-  position: empty,
+  chosen: {type: 'geojson'},
 };
 
 const isCluster = ['has', 'point_count'];
@@ -40,15 +36,7 @@ const discs = (source, kind) => ({
   layout: {'icon-image': image(kind), 'icon-allow-overlap': true, 'icon-padding': 0},
 });
 
-const positionCircle = (id, paint) => ({
-  id,
-  type: 'circle',
-  source: 'position',
-  paint: {'circle-color': palette.accent, ...paint},
-});
-
 export const PIN_LAYERS = [
-  positionCircle('position-halo', {'circle-radius': 20, 'circle-opacity': 0.22}),
   labels('pins', 28),
   {
     id: 'clusters',
@@ -77,11 +65,6 @@ export const PIN_LAYERS = [
     paint: {'text-color': palette.text, 'text-halo-color': palette.text, 'text-halo-width': 0.3},
   },
   discs('pins', 'pin'),
-  positionCircle('position', {
-    'circle-radius': 6.5,
-    'circle-stroke-width': 2.5,
-    'circle-stroke-color': palette.text,
-  }),
   labels('chosen', 35),
   discs('chosen', 'chosen'),
 ];

@@ -1,5 +1,8 @@
+import {PIN_LAYERS, PIN_SOURCES} from './pinStyle.js';
+
 // Half of a 44 px touch target, less half of a pin.
 const TAP_SLACK = 8;
+const TAPPED_LAYERS = ['chosen', 'chosen-labels', 'pins', 'pins-labels', 'clusters'];
 
 const collection = points => ({
   type: 'FeatureCollection',
@@ -14,7 +17,19 @@ const collection = points => ({
 export function managePins(map, onTap) {
   let pins = [];
   let chosenId = null;
-  const show = (source, points) => map.getSource(source).setData(collection(points));
+
+  // A source is made with its first pins, so that its tiles are not laid out empty first.
+  function show(source, points) {
+    const data = collection(points);
+    if (map.getSource(source)) {
+      map.getSource(source).setData(data);
+    } else if (points.length > 0) {
+      map.addSource(source, {...PIN_SOURCES[source], data});
+      const above = map.getLayer('chosen-labels')?.id;
+      for (const layer of PIN_LAYERS) if (layer.source === source) map.addLayer(layer, above);
+    }
+  }
+
   const showChosen = () =>
     show(
       'chosen',
@@ -23,7 +38,7 @@ export function managePins(map, onTap) {
 
   function hitsAt(point) {
     const around = [-TAP_SLACK, TAP_SLACK].map(slack => [point.x + slack, point.y + slack]);
-    const layers = ['chosen', 'chosen-labels', 'pins', 'pins-labels', 'clusters'];
+    const layers = TAPPED_LAYERS.filter(id => map.getLayer(id));
     const distance = hit => map.project(hit.geometry.coordinates).dist(point);
     return map.queryRenderedFeatures(around, {layers}).sort((a, b) => distance(a) - distance(b));
   }
@@ -55,6 +70,5 @@ export function managePins(map, onTap) {
       chosenId = id;
       showChosen();
     },
-    position: ({position}) => show('position', position ? [position] : []),
   };
 }

@@ -1,10 +1,11 @@
 import {loadAsset} from '@kerbsight/engine/page/assets.js';
-import {addProtocol, MercatorCoordinate} from 'maplibre-gl';
+import {addProtocol} from 'maplibre-gl';
 import {PMTiles} from 'pmtiles';
 import QuickLRU from 'quick-lru';
 import {CHUNK_BYTES} from '../chunks.js';
+import {tilesInView, touches} from './tileGrid.js';
 
-const chunks = new QuickLRU({maxSize: 24});
+const chunks = new QuickLRU({maxSize: 96});
 
 function loadChunk(name) {
   if (!chunks.has(name)) {
@@ -30,27 +31,37 @@ const chunkSource = ({id, size}) => ({
   },
 });
 
-function touches(box, z, x, y) {
-  const corner = step =>
-    new MercatorCoordinate((x + step) / 2 ** z, (y + step) / 2 ** z).toLngLat();
-  const [from, to] = [corner(0), corner(1)];
-  return from.lng <= box.east && to.lng >= box.west && from.lat >= box.south && to.lat <= box.north;
-}
-
 /**
- * Serves `archives` as one tile set and returns its source for a style, so that the style's layers
- * exist once however many cities there are.
+ * Serves `archives` as one tile set, so that the style's layers exist once however many cities there
+ * are. Returns its `source` for a style, and `readAhead` for tiles that will soon be asked for.
  */
 export function serveTiles(name, archives) {
   const readers = archives.map(archive => ({...archive, tiles: new PMTiles(chunkSource(archive))}));
-  addProtocol(name, async ({url}) => {
+  const ahead = new Map();
+
+  async function read(url) {
     const [z, x, y] = url.split('/').slice(-3).map(Number);
     for (const {box, tiles} of readers) {
       const tile = (!box || touches(box, z, x, y)) && (await tiles.getZxy(z, x, y));
       if (tile) return {data: tile.data};
     }
     return {data: new ArrayBuffer(0)};
+  }
+
+  addProtocol(name, ({url}) => {
+    const tile = ahead.get(url) ?? read(url);
+    // Its bytes move to the worker, so they can be given only once.
+    ahead.delete(url);
+    return tile;
   });
   const maxzoom = Math.min(...archives.map(archive => archive.maxZoom));
-  return {type: 'vector', tiles: [`${name}://tiles/{z}/{x}/{y}`], maxzoom};
+  return {
+    source: {type: 'vector', tiles: [`${name}://tiles/{z}/{x}/{y}`], maxzoom},
+    readAhead(view) {
+      for (const tile of tilesInView(view, maxzoom)) {
+        ahead.set(`${name}://tiles/${tile}`, read(tile));
+      }
+      return Promise.all(ahead.values());
+    },
+  };
 }

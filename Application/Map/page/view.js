@@ -2,10 +2,11 @@ import {boxContains} from '@kerbsight/rules/geo.js';
 import {LngLat} from 'maplibre-gl';
 
 const FIT = {padding: 72, maxZoom: 16.5};
+const SAME_METRES = 0.3;
 
 const wrapped = lng => new LngLat(lng, 0).wrap().lng;
 
-function visibleBox(map) {
+export function visibleBox(map) {
   const [[west, south], [east, north]] = map.getBounds().toArray();
   return east - west >= 360
     ? {west: -180, south, east: 180, north}
@@ -30,6 +31,8 @@ export function manageView(map, cities, onMove) {
 
   return {
     view({centre = map.getCenter(), zoom = map.getZoom(), jump, lift = 0}) {
+      const there = zoom === map.getZoom() && map.getCenter().distanceTo(centre) < SAME_METRES;
+      if (there && !lift && !map.isMoving()) return;
       // Gliding to somewhere off the screen would load every tile on the way.
       const animate = !jump && map.getBounds().contains(centre);
       map.easeTo({center: centre, zoom, animate, offset: [0, -lift]});
