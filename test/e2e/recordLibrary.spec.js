@@ -49,9 +49,12 @@ test('imported videos are scanned, searched, protected, shared and deleted', asy
     await filter('All');
   });
 
-  await test.step('deleting several asks first, and leaves no file', async () => {
+  await test.step('sharing or deleting several asks first, and deleting leaves no file', async () => {
     await phone.button('Select').click();
     await phone.button('Select all').click();
+    await phone.button('Share').click();
+    await expect(phone.text('Plates and faces are not blurred')).toBeVisible();
+    await phone.button('Cancel').click();
     await phone.button('Delete').click();
     await expect(phone.text('1 protected video will be deleted')).toBeVisible();
     await phone.button('Cancel').click();

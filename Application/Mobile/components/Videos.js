@@ -42,15 +42,13 @@ export default function Videos({route}) {
         disabled={importing.job.running}
         onPress={importing.pick}
       />
-      {!isEmpty && (
-        <IconButton icon="list-check" label={t('videos.select')} onPress={selection.begin} />
-      )}
+      <IconButton icon="list-check" label={t('videos.select')} onPress={selection.begin} />
     </>
   );
   const footer = chosen && (
     <SelectionBar
       chosen={chosen}
-      isAll={chosen.length === found.length}
+      isAll={chosen.length > 0 && chosen.length === found.length}
       onToggleAll={() => selection.toggle(found.map(({key}) => key))}
       onDone={selection.end}
     />
@@ -62,16 +60,17 @@ export default function Videos({route}) {
       scroll={false}
       kicker={t('videos.kicker')}
       title={chosen ? t('videos.selected', {count: chosen.length}) : t('videos.title')}
-      actions={actions}
+      actions={!isEmpty && actions}
       footer={footer}>
       <ClipList
         key={recordedAt}
         found={found}
         selection={selection}
+        hasNews={importing.job.running}
         head={
           <ListHead view={view} onViewChange={setView} isEmpty={isEmpty} importing={importing} />
         }
-        empty={<NoClips view={isEmpty ? EVERYTHING : view} />}
+        empty={<NoClips view={isEmpty ? EVERYTHING : view} importing={importing} />}
       />
     </Screen>
   );

@@ -1,12 +1,13 @@
 import {displayPlate} from '@kerbsight/engine/detection/plateGrammar.js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, space, tones} from '../../constants/theme';
+import {space, tones} from '../../constants/theme';
 import {scanning} from '../../tools/library/chores';
 import {describeClip} from '../../tools/library/describeClip';
 import AppText from './AppText';
 import Badge from './Badge';
 import ClipThumbnail from './ClipThumbnail';
+import {useLargeText} from './textSize';
 
 function usePlateStatus({id, plateCount}) {
   const {t} = useTranslation();
@@ -37,14 +38,11 @@ export default function ClipSummary({clip, recording, plate = clip.plateText}) {
   const {title, subtitle, duration} = describeClip(clip, recording);
   const plateStatus = usePlateStatus(recording);
   const badge = badgeOf(clip, recording);
+  const stacked = useLargeText();
   return (
-    <View style={styles.summary}>
-      <ClipThumbnail clip={clip}>
-        <AppText variant="caption" color={colors.text} numeric style={styles.duration}>
-          {duration}
-        </AppText>
-      </ClipThumbnail>
-      <View style={styles.words}>
+    <View style={[styles.summary, !stacked && styles.across]}>
+      <ClipThumbnail clip={clip} duration={duration} style={stacked && styles.large} />
+      <View style={!stacked && styles.words}>
         <AppText variant="label" numeric numberOfLines={1} ellipsizeMode="middle">
           {title}
         </AppText>
@@ -61,17 +59,9 @@ export default function ClipSummary({clip, recording, plate = clip.plateText}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {alignItems: 'center', flex: 1, flexDirection: 'row', gap: space.md},
-  duration: {
-    backgroundColor: colors.scrim,
-    borderRadius: space.xs,
-    bottom: space.xs,
-    fontWeight: '700',
-    overflow: 'hidden',
-    paddingHorizontal: space.xs,
-    position: 'absolute',
-    right: space.xs,
-  },
+  summary: {columnGap: space.md, flex: 1, rowGap: space.sm},
+  across: {alignItems: 'center', flexDirection: 'row'},
+  large: {width: '100%'},
   words: {flex: 1},
   badge: {marginTop: space.xs},
 });

@@ -1,16 +1,22 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius} from '../../constants/theme';
+import {colors, radius, space} from '../../constants/theme';
 import {thumbnailUri} from '../../tools/libraryStore';
+import AppText from './AppText';
 import FileImage from './FileImage';
 import Icon from './Icon';
+import {CompactText} from './textSize';
 
-/** A clip's 16:9 picture, or a film icon until it has one. `children` lie over it. */
-export default function ClipThumbnail({clip, style, children}) {
+/** A clip's 16:9 picture, or a film icon until it has one, with its `duration` in a corner. */
+export default function ClipThumbnail({clip, duration, style}) {
   return (
     <View style={[styles.frame, style]}>
       <Icon name="film" color={colors.secondary} />
       {clip.hasThumbnail && <FileImage uri={thumbnailUri(clip)} style={StyleSheet.absoluteFill} />}
-      {children}
+      <CompactText>
+        <AppText variant="caption" color={colors.text} numeric style={styles.duration}>
+          {duration}
+        </AppText>
+      </CompactText>
     </View>
   );
 }
@@ -24,5 +30,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     width: 120,
+  },
+  duration: {
+    backgroundColor: colors.scrim,
+    borderRadius: space.xs,
+    bottom: space.xs,
+    fontWeight: '700',
+    overflow: 'hidden',
+    paddingHorizontal: space.xs,
+    position: 'absolute',
+    right: space.xs,
   },
 });

@@ -1,5 +1,5 @@
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
-import {useCallback, useMemo, useRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {space} from '../../constants/theme';
 import {groupByDayAndTrip} from '../../tools/library/listing';
@@ -8,7 +8,8 @@ import DayHeading from './DayHeading';
 import TripHeading from './TripHeading';
 import useClipMenu from './useClipMenu';
 
-export default function ClipList({found, selection: {ids, toggle}, head, empty}) {
+/** The list goes back to the top when its head `hasNews`. */
+export default function ClipList({found, selection: {ids, toggle}, hasNews, head, empty}) {
   const navigation = useNavigation();
   const list = useRef(null);
   const rows = useMemo(() => groupByDayAndTrip(found), [found]);
@@ -18,6 +19,9 @@ export default function ClipList({found, selection: {ids, toggle}, head, empty})
   );
   const openMenu = useClipMenu();
   useScrollToTop(list);
+  useEffect(() => {
+    if (hasNews) list.current.scrollToOffset({offset: 0, animated: false});
+  }, [hasNews]);
 
   function renderRow({item}) {
     if (item.type === 'day') return <DayHeading midnight={item.midnight} />;

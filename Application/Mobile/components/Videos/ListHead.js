@@ -1,25 +1,26 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
-import {describeJobError} from '../../tools/describeJobError';
 import {FILTERS} from '../../tools/library/listing';
 import {recordings} from '../../tools/libraryStore';
 import Banner from '../Common/Banner';
-import JobProgress from '../Common/JobProgress';
 import Pills from '../Common/Pills';
 import SearchField from '../Common/SearchField';
 import Findings from './Findings';
+import ImportStatus from './ImportStatus';
 import StorageMeter from './StorageMeter';
 
 const countUnscanned = ({byId}) =>
   Object.values(byId).filter(({plateCount}) => plateCount === null).length;
 
-/** Above the rows: search, filters, storage, and whatever the library has to report. */
+/** Above the rows: whatever the library has to report, then storage, search and filters. */
 export default function ListHead({view, onViewChange, isEmpty, importing}) {
   const {t} = useTranslation();
   const unscanned = recordings.use(state => (view.query ? countUnscanned(state) : 0));
   return (
     <View style={styles.head}>
+      <ImportStatus importing={importing} />
+      <Findings />
       {!isEmpty && (
         <>
           <StorageMeter />
@@ -41,19 +42,6 @@ export default function ListHead({view, onViewChange, isEmpty, importing}) {
         </>
       )}
       {unscanned > 0 && <Banner text={t('videos.unscanned', {count: unscanned})} />}
-      <Findings />
-      {importing.job.running && (
-        <JobProgress label={t('videos.import.running')} job={importing.job} />
-      )}
-      {importing.refused.map((failure, index) => (
-        <Banner
-          key={index}
-          tone="danger"
-          title={t('videos.import.refused', {name: failure.name})}
-          text={describeJobError(failure.error)}
-          action={{title: t('common.close'), onPress: () => importing.dismiss(failure)}}
-        />
-      ))}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, space, target} from '../../constants/theme';
-import {confirmDelete, setProtected, shareClips} from '../../tools/library/clipActions';
+import {confirmDelete, confirmShare, setProtected} from '../../tools/library/clipActions';
 import {useServices} from '../../tools/ServicesContext';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
@@ -11,7 +11,7 @@ function Action({icon, label, color = colors.text, ...rest}) {
   return (
     <Touchable aria-label={label} style={styles.action} {...rest}>
       <Icon name={icon} color={color} />
-      <AppText variant="caption" color={color} centred maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" color={color} centred>
         {label}
       </AppText>
     </Touchable>
@@ -43,7 +43,7 @@ export default function SelectionBar({chosen, isAll, onToggleAll, onDone}) {
         icon="share-nodes"
         label={t('common.share')}
         disabled={disabled}
-        onPress={andFinish(() => shareClips(services, clips))}
+        onPress={andFinish(() => confirmShare(services, clips))}
       />
       <Action
         icon="trash"
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flex: 1,
     gap: space.xs,
-    justifyContent: 'center',
     minHeight: target.normal,
+    paddingTop: 2,
   },
 });

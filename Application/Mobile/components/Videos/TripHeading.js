@@ -7,17 +7,23 @@ import {endOf, startOf} from '../../tools/library/trips';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import Icon from '../Common/Icon';
+import {useLargeText} from '../Common/textSize';
+
+const unbrokenTime = date => formatTime(date).replace(' ', '\u00a0');
 
 /** A trip's times and size. With `onToggle`, it offers to select the whole trip. */
 export default function TripHeading({trip: {imported, entries}, onToggle}) {
   const {t} = useTranslation();
   const videos = [...new Set(entries.map(({recording}) => recording))];
-  const times = new Set([startOf(videos.at(-1)), endOf(videos[0])].map(formatTime));
+  const times = new Set([startOf(videos.at(-1)), endOf(videos[0])].map(unbrokenTime));
   const name = imported ? t('videos.imports') : t('videos.trip', {time: [...times].join(' – ')});
+  const stacked = useLargeText();
   return (
-    <View style={styles.trip}>
-      <Icon name={imported ? 'file-import' : 'route'} size={12} color={colors.accent} />
-      <AppText variant="caption" numeric style={styles.name}>
+    <View style={stacked ? styles.stacked : styles.across}>
+      {!stacked && (
+        <Icon name={imported ? 'file-import' : 'route'} size={12} color={colors.accent} />
+      )}
+      <AppText variant="caption" numeric style={[styles.name, !stacked && styles.fill]}>
         {name}
       </AppText>
       {onToggle ? (
@@ -26,6 +32,7 @@ export default function TripHeading({trip: {imported, entries}, onToggle}) {
           title={t('videos.select')}
           aria-label={t('videos.selectTrip', {name})}
           onPress={() => onToggle(entries.map(({clip}) => clip.id))}
+          style={styles.select}
         />
       ) : (
         <AppText variant="caption" numeric>
@@ -37,6 +44,9 @@ export default function TripHeading({trip: {imported, entries}, onToggle}) {
 }
 
 const styles = StyleSheet.create({
-  trip: {alignItems: 'center', flexDirection: 'row', gap: space.sm},
-  name: {flex: 1, fontWeight: '600', paddingVertical: space.sm},
+  across: {alignItems: 'center', flexDirection: 'row', gap: space.sm},
+  stacked: {alignItems: 'flex-start', paddingVertical: space.sm},
+  fill: {flex: 1, paddingVertical: space.sm},
+  select: {marginHorizontal: -space.sm},
+  name: {fontWeight: '600'},
 });

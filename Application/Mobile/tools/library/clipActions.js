@@ -59,6 +59,16 @@ export async function shareClips(services, chosen) {
   return isShared;
 }
 
+/** Shares clips once the user knows that they are not blurred. Resolves to whether it did. */
+export async function confirmShare(services, chosen) {
+  const agreed = await confirm({
+    title: t('videos.share.title', {count: chosen.length}),
+    text: t('videos.share.text'),
+    confirmTitle: t('videos.shareOriginal'),
+  });
+  return agreed && shareClips(services, chosen);
+}
+
 function deletionWarning(chosen) {
   const ids = new Set(idsOf(chosen));
   const alsoLost = clips.all().filter(clip => ids.has(clip.recordingId) && !ids.has(clip.id));
