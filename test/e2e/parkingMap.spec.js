@@ -3,7 +3,7 @@ import {palette, PIN_TONES} from '@kerbsight/map/page/palette.js';
 import {ALWAYS_FREE} from '@kerbsight/rules';
 import sharp from 'sharp';
 import {HOME_POSITION} from '../../dev/homePosition.js';
-import {expectAccessible, press} from '../support/accountFlow.js';
+import {expectAccessible, press, returnToFront} from '../support/accountFlow.js';
 import {mapSettled, openMapPage} from '../support/mapPage.js';
 import {expect, test} from '../support/parkingFlow.js';
 
@@ -45,6 +45,14 @@ test('from file://, with no network, the page draws streets, clusters and the la
   await page.mouse.click(195, 390);
   await expect.poll(() => map.last('moved').zoom).toBeGreaterThan(16);
   await expect.poll(() => pixelsOf(page, PIN_TONES.free.fill)).toBeGreaterThan(600);
+
+  // The second time, the world's tiles come from the map's own cache.
+  const ocean = {lat: -40, lng: -40};
+  for (const place of [HOME_POSITION, ocean, HOME_POSITION, ocean]) {
+    await map.post({type: 'view', centre: place, zoom: 15});
+    await mapSettled(page);
+  }
+  expect(await pixelsOf(page, palette.water)).toBeGreaterThan(0.9 * 390 * 780);
   expect(addresses.filter(address => !/^(file|blob):/.test(address))).toEqual([]);
 });
 
@@ -92,6 +100,31 @@ test('a driver taps a pin, lists, searches, filters and navigates, without an ac
   await expect(phone.text('No spot matches')).toBeVisible();
   await phone.button('Clear').click();
   await expect(rows).toHaveText([/Lakeside/]);
+});
+
+test('without a map, the list says what it lacks until it has the spots', async ({
+  page,
+  phone,
+  api,
+  driver,
+  town,
+}) => {
+  const spot = await driver.submitted({reward: false});
+  await api.approve(spot.id);
+  await page.addInitScript(() => {
+    if (window.name === 'map') HTMLCanvasElement.prototype.getContext = () => null;
+  });
+  await phone.open({controls: {device: {position: town, location: false, online: false}}});
+  await phone.tab('Parking').click();
+  await expect(phone.text('The map could not be drawn')).toBeVisible();
+  await expect(phone.button('Zoom in')).toBeHidden();
+  await phone.text('Show list').click();
+  await expect(phone.text('No spots saved for this area')).toBeVisible();
+  await phone.set('device', {online: true});
+  await expect(phone.text('Your position is not known')).toBeVisible();
+  await phone.set('device', {location: true});
+  await returnToFront(phone);
+  await expect(phone.text(spot.addressText)).toBeVisible();
 });
 
 test('a correction and a report ask for sign-in, and lead back to the spot', async ({

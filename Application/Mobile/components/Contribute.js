@@ -1,4 +1,3 @@
-import {REWARD_CHARACTERS} from '@kerbsight/rules';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -48,34 +47,29 @@ function DraftForm({draft}) {
         </>
       }>
       <FormProvider {...form}>
-        {draft.problem && <Banner tone="warning" text={describeProblem({code: draft.problem})} />}
-        {!online && <Banner icon="wifi" text={t('contribute.offline')} />}
-        <RewardChecklist check={check} />
-        <LocationField />
-        {!check.missing.includes('location') && <NearbyHint lat={values.lat} lng={values.lng} />}
-        <FormText name="addressText" hint={t('contribute.addressHint')} />
-        <PhotosField
-          draft={draft}
-          check={check}
-          error={lacksPhoto && t('contribute.missing.photos')}
-        />
-        <FormText
-          multiline
-          name="description"
-          hint={t('contribute.descriptionHint')}
-          aside={
-            <Counter
-              label={t('contribute.characterCounter', {
-                have: check.validChars,
-                need: REWARD_CHARACTERS,
-              })}
-              done={check.enoughCharacters}
-            />
-          }
-        />
-        <FormText multiline name="freeConditions" />
-        <HoursField />
-        <StayField />
+        {/* Submit may yet ask a question, which iOS cannot show over a picker. */}
+        <View style={[styles.fields, busy && styles.held]}>
+          {draft.problem && <Banner tone="warning" text={describeProblem({code: draft.problem})} />}
+          {!online && <Banner icon="wifi" text={t('contribute.offline')} />}
+          <RewardChecklist check={check} />
+          <LocationField />
+          {!check.missing.includes('location') && <NearbyHint lat={values.lat} lng={values.lng} />}
+          <FormText name="addressText" hint={t('contribute.addressHint')} />
+          <PhotosField
+            draft={draft}
+            check={check}
+            error={lacksPhoto && t('contribute.missing.photos')}
+          />
+          <FormText
+            multiline
+            name="description"
+            hint={t('contribute.descriptionHint')}
+            aside={<Counter of="characters" check={check} />}
+          />
+          <FormText multiline name="freeConditions" />
+          <HoursField />
+          <StayField />
+        </View>
       </FormProvider>
     </Screen>
   );
@@ -93,6 +87,8 @@ export default function Contribute({route}) {
 }
 
 const styles = StyleSheet.create({
+  fields: {gap: space.lg},
+  held: {pointerEvents: 'box-only'},
   footer: {flexDirection: 'row', gap: space.md, justifyContent: 'space-between'},
   outcome: {alignSelf: 'center', flexShrink: 1},
   submit: {minWidth: '38%'},

@@ -1,29 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {space} from '../constants/theme';
+import {colors, space} from '../constants/theme';
 import IconButton from './Common/IconButton';
 import Screen from './Common/Screen';
 import SearchField from './Common/SearchField';
-import useSignInGate from './Common/useSignInGate';
+import {CompactText} from './Common/textSize';
 import useAddSpot from './Contribute/useAddSpot';
 import MapPane from './Parking/MapPane';
 import SpotList from './Parking/SpotList';
 import SyncNote from './Parking/SyncNote';
 import Toggle from './Parking/Toggle';
 import useParking from './Parking/useParking';
+import useOpenSubmissions from './Submissions/useOpenSubmissions';
 
-export default function Parking({navigation, route}) {
+export default function Parking({route}) {
   const {t} = useTranslation();
   const parking = useParking(route.params?.spot);
-  const gate = useSignInGate();
+  const openSubmissions = useOpenSubmissions();
   const addSpot = useAddSpot();
   const {listed} = parking;
-
-  async function openSubmissions() {
-    if (await gate({reason: t('contribute.signInToSee'), allowBanned: true})) {
-      navigation.navigate('Submissions');
-    }
-  }
 
   function toggleList() {
     Keyboard.dismiss();
@@ -43,7 +38,12 @@ export default function Parking({navigation, route}) {
             label={t('contribute.submissions')}
             onPress={openSubmissions}
           />
-          <IconButton active icon="plus" label={t('contribute.title')} onPress={addSpot} />
+          <IconButton
+            icon="plus"
+            color={colors.accent}
+            label={t('contribute.title')}
+            onPress={addSpot}
+          />
         </>
       }>
       <View style={styles.bar}>
@@ -60,13 +60,15 @@ export default function Parking({navigation, route}) {
         />
       </View>
       <View style={styles.bar}>
-        <Toggle
-          text={t('parking.freeNow')}
-          value={parking.onlyFree}
-          onChange={parking.setOnlyFree}
-          style={styles.filter}
-        />
-        <SyncNote parking={parking} />
+        <CompactText>
+          <Toggle
+            text={t('parking.freeNow')}
+            value={parking.onlyFree}
+            onChange={parking.setOnlyFree}
+            style={styles.filter}
+          />
+          <SyncNote parking={parking} />
+        </CompactText>
       </View>
       <View style={styles.body}>
         <MapPane parking={parking} />

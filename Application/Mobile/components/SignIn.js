@@ -44,7 +44,7 @@ export default function SignIn({route}) {
               key={provider}
               provider={provider}
               busy={busy === provider}
-              disabled={Boolean(busy)}
+              disabled={Boolean(busy) && busy !== provider}
               onPress={() => run(provider, () => signIn(services, provider))}
             />
           ))}

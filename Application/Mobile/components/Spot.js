@@ -20,6 +20,7 @@ function NoSpot({loading, error, refresh}) {
     <StateView
       icon="wifi"
       tone="warning"
+      title={t('parking.spotFailed')}
       text={describeApiError(error)}
       action={{title: t('common.retry'), onPress: refresh}}
     />

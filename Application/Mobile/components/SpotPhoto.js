@@ -1,9 +1,7 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeProblem} from '../tools/contribute/describeProblem';
 import {PRIVATE_THINGS, renderPhoto} from '../tools/contribute/draftPhotos';
-import {confirm} from '../tools/dialogStore';
 import {useServices} from '../tools/ServicesContext';
 import Editor from './Blur/Editor';
 import useReview from './Blur/useReview';
@@ -11,8 +9,10 @@ import AppText from './Common/AppText';
 import Banner from './Common/Banner';
 import Button from './Common/Button';
 import Screen from './Common/Screen';
+import {CompactText} from './Common/textSize';
 import useAction from './Common/useAction';
 import useLeaveWhen from './Common/useLeaveWhen';
+import useDiscardGuard from './Contribute/useDiscardGuard';
 
 const sourceOf = ({sourceUri, width, height}) => ({
   type: 'photo',
@@ -23,7 +23,7 @@ const sourceOf = ({sourceUri, width, height}) => ({
 });
 
 /** A spot photo as it will be uploaded, in the blur editor. */
-export default function SpotPhoto({navigation, route}) {
+export default function SpotPhoto({route}) {
   const {t} = useTranslation();
   const services = useServices();
   const {draftId, photo} = route.params;
@@ -38,14 +38,10 @@ export default function SpotPhoto({navigation, route}) {
     if (photo.look) setLook(photo.look);
   }, [photo, setLook]);
 
-  usePreventRemove(!saved && (review.canUndo || Boolean(busy)), async ({data}) => {
-    const question = {
-      title: t('contribute.review.discardTitle'),
-      confirmTitle: t('parking.feedback.discard'),
-      cancelTitle: t('contribute.keepEditing'),
-      danger: true,
-    };
-    if (!busy && (await confirm(question))) navigation.dispatch(data.action);
+  useDiscardGuard({
+    unsaved: !saved && (review.canUndo || Boolean(busy)),
+    held: busy,
+    title: t('contribute.review.discardTitle'),
   });
 
   async function save() {
@@ -68,7 +64,11 @@ export default function SpotPhoto({navigation, route}) {
           failure ? (
             <Banner tone="danger" text={describeProblem(failure.error)} />
           ) : (
-            !review.selected && <AppText variant="caption">{t('contribute.review.hint')}</AppText>
+            !review.selected && (
+              <CompactText>
+                <AppText variant="caption">{t('contribute.review.hint')}</AppText>
+              </CompactText>
+            )
           )
         }
       />

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {reportFormSchema, TEXT_LIMITS} from '@kerbsight/rules';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import Field from './Common/Field';
 import Pills from './Common/Pills';
 import FormText from './Contribute/FormText';
 import FeedbackScreen from './Spot/FeedbackScreen';
@@ -28,12 +29,14 @@ export default function SpotReport({route}) {
       spot={route.params.spot}
       form={form}
       toReport={values => ({type: 'abuse', ...values})}>
-      <Pills
-        label={t('parking.report.reason')}
-        options={reasons.map(reason => ({value: reason, label: reason}))}
-        value={chosen}
-        onChange={choose}
-      />
+      <Field label={t('parking.report.reason')}>
+        <Pills
+          label={t('parking.report.reason')}
+          options={reasons.map(reason => ({value: reason, label: reason}))}
+          value={chosen}
+          onChange={choose}
+        />
+      </Field>
       <FormText
         multiline
         name="text"

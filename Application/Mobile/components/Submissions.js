@@ -39,7 +39,13 @@ export default function Submissions() {
   useLeaveWhen(!userId);
 
   const empty = sync.error
-    ? {icon: 'wifi', tone: 'warning', text: describeApiError(sync.error), action: retry}
+    ? {
+        icon: 'wifi',
+        tone: 'warning',
+        title: t('contribute.notLoaded'),
+        text: describeApiError(sync.error),
+        action: retry,
+      }
     : {
         icon: 'square-parking',
         title: t('contribute.empty'),

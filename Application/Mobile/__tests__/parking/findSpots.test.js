@@ -1,11 +1,7 @@
-import {ALWAYS_FREE} from '@kerbsight/rules';
-import {
-  describeFreedom,
-  formatDays,
-  formatDistance,
-  toPins,
-} from '../../tools/parking/describeSpot';
-import {searchSpots} from '../../tools/parking/findSpots';
+import {ALWAYS_FREE, boxAround} from '@kerbsight/rules';
+import {formatDays} from '../../tools/parking/describeHours';
+import {describeFreedom, formatDistance, toPins} from '../../tools/parking/describeSpot';
+import {byDistance, searchSpots, withinReach} from '../../tools/parking/findSpots';
 import {changesTo} from '../../tools/parking/reports';
 import '../../tools/translations';
 
@@ -68,4 +64,18 @@ test('a correction carries only what changed', () => {
   const spot = {lat: 1, lng: 2, hours: NIGHTS, maxStayMinutes: 60};
   expect(changesTo(spot, {...spot, hours: [{...NIGHTS[0]}], text: 'Closed'})).toBeUndefined();
   expect(changesTo(spot, {...spot, maxStayMinutes: null})).toEqual({maxStayMinutes: null});
+});
+
+test('the list leaves out the spots of a far city, unless the map shows them', () => {
+  const here = {lat: 30, lng: 120};
+  const rows = byDistance(
+    [
+      {lat: 31, lng: 121},
+      {lat: 30.5, lng: 120},
+    ],
+    here,
+  );
+  const listed = metres => withinReach(rows, boxAround(here, metres)).map(({spot}) => spot.lat);
+  expect(listed(500)).toEqual([30.5]);
+  expect(listed(200_000)).toEqual([30.5, 31]);
 });

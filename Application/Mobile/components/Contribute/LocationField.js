@@ -9,6 +9,7 @@ import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
 import Button from '../Common/Button';
 import Field from '../Common/Field';
+import {CompactText} from '../Common/textSize';
 import PlaceMap from '../Parking/PlaceMap';
 import LocationPicker from './LocationPicker';
 
@@ -51,9 +52,11 @@ export default function LocationField() {
       label={t('contribute.fields.location')}
       aside={
         place && (
-          <AppText variant="caption" numeric>
-            {formatPosition(place)}
-          </AppText>
+          <CompactText>
+            <AppText variant="caption" numeric>
+              {formatPosition(place)}
+            </AppText>
+          </CompactText>
         )
       }
       error={fieldState.error && t('contribute.missing.location')}>
@@ -65,12 +68,14 @@ export default function LocationField() {
             label={t('contribute.location.adjust')}
             onPress={() => setPicking(true)}
           />
-          <Badge
-            tone="accent"
-            icon="up-down-left-right"
-            label={t('contribute.location.adjust')}
-            style={styles.adjust}
-          />
+          <CompactText>
+            <Badge
+              tone="accent"
+              icon="up-down-left-right"
+              label={t('contribute.location.adjust')}
+              style={styles.adjust}
+            />
+          </CompactText>
         </View>
       ) : (
         <Button

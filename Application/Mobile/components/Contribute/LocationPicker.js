@@ -5,6 +5,7 @@ import {colors} from '../../constants/theme';
 import {toPins} from '../../tools/parking/describeSpot';
 import {useMapMemory} from '../../tools/parking/spotCache';
 import AppText from '../Common/AppText';
+import Banner from '../Common/Banner';
 import Button from '../Common/Button';
 import Icon from '../Common/Icon';
 import FullScreen from '../Parking/FullScreen';
@@ -12,6 +13,7 @@ import MapButtons from '../Parking/MapButtons';
 import MapOverlay from '../Parking/MapOverlay';
 import SpotMap from '../Parking/SpotMap';
 import useCachedSpots from '../Parking/useCachedSpots';
+import useFindMe from '../Parking/useFindMe';
 import usePosition from '../Parking/usePosition';
 
 const ZOOM = 17;
@@ -30,11 +32,9 @@ export default function LocationPicker({place, onPick, onClose}) {
   const [move, setMove] = useState();
   const pins = useMemo(() => toPins(spots ?? [], Date.now()), [spots]);
   const precise = view?.zoom >= LEAST_ZOOM;
-
-  function goTo(centre) {
-    setView({centre, zoom: ZOOM});
-    setMove({type: 'view', centre, zoom: ZOOM});
-  }
+  const goTo = centre => setMove({type: 'view', centre, zoom: ZOOM});
+  const pick = ({lat, lng}) => onPick({lat: rounded(lat), lng: rounded(lng)});
+  const mine = useFindMe(pick);
 
   return (
     <FullScreen
@@ -48,7 +48,7 @@ export default function LocationPicker({place, onPick, onClose}) {
           <Button
             title={t('contribute.location.use')}
             disabled={!precise || view.moving}
-            onPress={() => onPick({lat: rounded(view.centre.lat), lng: rounded(view.centre.lng)})}
+            onPress={() => pick(view.centre)}
           />
         </>
       }>
@@ -59,18 +59,31 @@ export default function LocationPicker({place, onPick, onClose}) {
         position={position}
         onMoving={() => setView(last => last && {...last, moving: true})}
         onMoved={setView}
-      />
-      <View style={[StyleSheet.absoluteFill, styles.sight]}>
-        {view && <Icon name="location-dot" size={PIN_SIZE} color={colors.warning} />}
-      </View>
-      <MapOverlay>
-        <MapButtons onMove={setMove} onFound={goTo} />
-      </MapOverlay>
+        withoutMap={
+          <>
+            <Button
+              variant="secondary"
+              icon="location-crosshairs"
+              title={t('contribute.location.useMine')}
+              busy={mine.busy}
+              onPress={mine.find}
+            />
+            {mine.problem && <Banner {...mine.problem} style={styles.problem} />}
+          </>
+        }>
+        <View style={[StyleSheet.absoluteFill, styles.sight]}>
+          {view && <Icon name="location-dot" size={PIN_SIZE} color={colors.warning} />}
+        </View>
+        <MapOverlay>
+          <MapButtons onMove={setMove} onFound={goTo} />
+        </MapOverlay>
+      </SpotMap>
     </FullScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  problem: {alignSelf: 'stretch'},
   sight: {
     alignItems: 'center',
     justifyContent: 'center',

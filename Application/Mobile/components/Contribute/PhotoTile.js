@@ -5,6 +5,7 @@ import {isReady} from '../../tools/contribute/draftPhotos';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
 import Spinner from '../Common/Spinner';
+import {CompactText} from '../Common/textSize';
 import Touchable from '../Common/Touchable';
 import DraftImage from './DraftImage';
 
@@ -35,14 +36,17 @@ export default function PhotoTile({photo, number, check, error, onOpen, onRemove
           <Spinner color={colors.text} style={[StyleSheet.absoluteFill, styles.veil]} />
         )}
         {flag && (
-          <AppText
-            variant="caption"
-            centred
-            numberOfLines={1}
-            color={tones[flag.tone].color}
-            style={[styles.flag, {backgroundColor: tones[flag.tone].ground}]}>
-            {note}
-          </AppText>
+          <CompactText>
+            <AppText
+              adjustsFontSizeToFit
+              variant="caption"
+              centred
+              numberOfLines={1}
+              color={tones[flag.tone].color}
+              style={[styles.flag, {backgroundColor: tones[flag.tone].ground}]}>
+              {note}
+            </AppText>
+          </CompactText>
         )}
       </Frame>
       {onRemove && (

@@ -1,4 +1,4 @@
-import {MAX_PHOTOS, REWARD_PHOTOS} from '@kerbsight/rules';
+import {MAX_PHOTOS} from '@kerbsight/rules';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -50,12 +50,7 @@ export default function PhotosField({draft: {id: draftId, photos}, check, error}
   return (
     <Field
       label={t('contribute.fields.photos')}
-      aside={
-        <Counter
-          label={t('contribute.photos.counter', {have: check.distinctPhotos, need: REWARD_PHOTOS})}
-          done={check.enoughPhotos}
-        />
-      }
+      aside={<Counter of="photos" check={check} />}
       hint={
         room
           ? t(photos.length ? 'contribute.photos.reviewHint' : 'contribute.photos.hint')
@@ -100,6 +95,7 @@ export default function PhotosField({draft: {id: draftId, photos}, check, error}
             icon="images"
             title={t('contribute.gallery.button')}
             onPress={() => run('gallery', addFromGallery)}
+            style={styles.gallery}
           />
         </View>
       )}
@@ -109,5 +105,6 @@ export default function PhotosField({draft: {id: draftId, photos}, check, error}
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-  take: {flexGrow: 1},
+  take: {flexGrow: 9},
+  gallery: {flexGrow: 1},
 });

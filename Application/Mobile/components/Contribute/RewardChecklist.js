@@ -1,24 +1,10 @@
-import {REWARD_CHARACTERS, REWARD_PHOTOS} from '@kerbsight/rules';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, space} from '../../constants/theme';
+import {rewardSteps} from '../../tools/contribute/rewardSteps';
 import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import Icon from '../Common/Icon';
-
-export const REWARD_NUMBERS = {characters: REWARD_CHARACTERS, photos: REWARD_PHOTOS};
-
-/** The reward's conditions, as [{name, done}]. */
-export const rewardSteps = check =>
-  [
-    {name: 'photos', done: check.enoughPhotos},
-    check.galleryPhotoIds.length > 0 && {name: 'noGallery', done: false},
-    {name: 'characters', done: check.enoughCharacters},
-    {
-      name: 'basics',
-      done: !check.missing.includes('location') && !check.missing.includes('freeConditions'),
-    },
-  ].filter(Boolean);
 
 export default function RewardChecklist({check}) {
   const {t} = useTranslation();
@@ -27,9 +13,9 @@ export default function RewardChecklist({check}) {
       <AppText variant="label" role="heading" aria-level={2}>
         {t('contribute.reward.title')}
       </AppText>
-      {rewardSteps(check).map(({name, done}) => (
+      {rewardSteps(check).map(({text, done}) => (
         <View
-          key={name}
+          key={text}
           accessible
           role="checkbox"
           aria-checked={done}
@@ -42,7 +28,7 @@ export default function RewardChecklist({check}) {
             color={done ? colors.success : colors.secondary}
           />
           <AppText variant="caption" color={done ? colors.text : undefined} style={styles.text}>
-            {t(`contribute.reward.${name}`, REWARD_NUMBERS)}
+            {text}
           </AppText>
         </View>
       ))}

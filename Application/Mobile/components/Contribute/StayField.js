@@ -6,7 +6,7 @@ import Field from '../Common/Field';
 import Pills from '../Common/Pills';
 import TextField from '../Common/TextField';
 
-const USUAL = [null, 30, 60, 120];
+const USUAL = [null, 15, 30, 60, 120, 240];
 
 export default function StayField() {
   const {t} = useTranslation();

@@ -7,19 +7,19 @@ import {useForm, useWatch} from 'react-hook-form';
 import {blurPhotos, isReady} from '../../tools/contribute/draftPhotos';
 import {drafts, saveFields} from '../../tools/contribute/drafts';
 import {queueDraft} from '../../tools/contribute/outbox';
+import {rewardSteps} from '../../tools/contribute/rewardSteps';
 import {confirm} from '../../tools/dialogStore';
 import {notify} from '../../tools/notify';
 import {useServices} from '../../tools/ServicesContext';
 import useAction from '../Common/useAction';
 import useSignInGate from '../Common/useSignInGate';
-import {REWARD_NUMBERS, rewardSteps} from './RewardChecklist';
 
 const resolver = zodResolver(spotFormSchema);
 
 function acceptOrdinary(check) {
   const lacking = rewardSteps(check)
     .filter(step => !step.done)
-    .map(step => `• ${t(`contribute.reward.${step.name}`, REWARD_NUMBERS)}`);
+    .map(step => `• ${step.text}`);
   return confirm({
     title: t('contribute.ordinary.title'),
     text: [t('contribute.ordinary.text'), ...lacking].join('\n'),

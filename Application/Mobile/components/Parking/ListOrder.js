@@ -3,12 +3,12 @@ import {StyleSheet} from 'react-native';
 import AppText from '../Common/AppText';
 
 /** How many spots the list has, and from where their distances are measured. */
-export default function ListOrder({parking: {spots, fromMe}}) {
+export default function ListOrder({parking: {rows, fromMe}}) {
   const {t} = useTranslation();
   return (
     <AppText variant="caption" aria-live="polite" style={styles.text}>
-      {spots.length > 0 &&
-        t(fromMe ? 'parking.nearestToMe' : 'parking.nearestToCentre', {count: spots.length})}
+      {rows.length > 0 &&
+        t(fromMe ? 'parking.nearestToMe' : 'parking.nearestToCentre', {count: rows.length})}
     </AppText>
   );
 }

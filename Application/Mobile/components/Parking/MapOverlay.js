@@ -1,9 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
+import {CompactText} from '../Common/textSize';
 
 /** Lays controls over a map, from its bottom up, clear of the data credit. */
 export default function MapOverlay({children}) {
-  return <View style={[StyleSheet.absoluteFill, styles.overlay]}>{children}</View>;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <CompactText>{children}</CompactText>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

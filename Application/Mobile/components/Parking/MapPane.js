@@ -31,24 +31,27 @@ export default function MapPane({parking}) {
         position={position}
         onMoved={camera.onMoved}
         onTap={select}
-      />
-      <MapOverlay>
-        {selected ? (
-          <SpotRow
-            spot={selected}
-            metres={position ? distanceMetres(position, selected) : undefined}
-            now={parking.now}>
-            <Button
-              icon="diamond-turn-right"
-              title={t('parking.navigate')}
-              onPress={() => navigateTo(services, selected)}
-              style={styles.navigate}
-            />
-          </SpotRow>
-        ) : (
-          <MapButtons position={position} onMove={camera.zoom} onFound={camera.showPosition} />
-        )}
-      </MapOverlay>
+        withoutMap={
+          <Button icon="list-ul" title={t('parking.showList')} onPress={parking.showList} />
+        }>
+        <MapOverlay>
+          {selected ? (
+            <SpotRow
+              spot={selected}
+              metres={position ? distanceMetres(position, selected) : undefined}
+              now={parking.now}>
+              <Button
+                icon="diamond-turn-right"
+                title={t('parking.navigate')}
+                onPress={() => navigateTo(services, selected)}
+                style={styles.navigate}
+              />
+            </SpotRow>
+          ) : (
+            <MapButtons position={position} onMove={camera.zoom} onFound={camera.showPosition} />
+          )}
+        </MapOverlay>
+      </SpotMap>
     </View>
   );
 }

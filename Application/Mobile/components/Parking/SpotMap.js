@@ -1,70 +1,27 @@
-import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/theme';
-import {useServices} from '../../tools/ServicesContext';
 import StateView from '../Common/StateView';
-
-/** Posts a message to the open page whenever its text changes, and again to a reloaded page. */
-function useMessage(link, text) {
-  useEffect(() => {
-    if (text) link?.post(text);
-  }, [link, text]);
-}
-
-function MapPage({
-  start,
-  still,
-  pins,
-  selectedId = null,
-  position = null,
-  move,
-  onMessage,
-  onKilled,
-}) {
-  const {t, i18n} = useTranslation();
-  const {PageHost} = useServices();
-  const post = useRef(null);
-  const [link, setLink] = useState(null);
-
-  function receive(text) {
-    const {type, ...message} = JSON.parse(text);
-    if (type !== 'ready') return onMessage(type, message);
-    const texts = {map: t('parking.map'), noStreets: t('parking.noStreets')};
-    post.current(JSON.stringify({type: 'open', language: i18n.language, texts, still, ...start()}));
-    return setLink({post: post.current});
-  }
-
-  useMessage(
-    link,
-    useMemo(() => pins && JSON.stringify({type: 'pins', pins}), [pins]),
-  );
-  useMessage(link, JSON.stringify({type: 'select', id: selectedId}));
-  useMessage(link, JSON.stringify({type: 'position', position}));
-  const noteMoved = useEffectEvent(() => onMessage('asked', move));
-  useEffect(() => {
-    if (!link || !move) return;
-    link.post(JSON.stringify(move));
-    noteMoved();
-  }, [link, move]);
-
-  return (
-    <PageHost
-      page="map"
-      label={t('parking.map')}
-      onLoad={send => (post.current = send)}
-      onMessage={receive}
-      onKilled={onKilled}
-    />
-  );
-}
+import MapFailed from './MapFailed';
+import MapPage from './MapPage';
 
 /**
  * The street map. `initial` is {centre, zoom}. Each new `move` (a view, fit or zoom message) is made
  * once. A `still` map takes no gestures. A page that the system kills is opened again where it was.
+ * `children` lie over the map once it shows; `withoutMap` is offered if it cannot.
  */
-export default function SpotMap({initial, move, onMoving, onMoved, onTap, style, ...content}) {
-  const {t, i18n} = useTranslation();
+export default function SpotMap({
+  initial,
+  move,
+  onMoving,
+  onMoved,
+  onTap,
+  withoutMap,
+  children,
+  ...content
+}) {
+  const {i18n} = useTranslation();
   const [{attempt, status}, setPage] = useState({attempt: 0, status: 'loading'});
   const [lastMove, setLastMove] = useState();
   const camera = useRef(initial);
@@ -86,17 +43,11 @@ export default function SpotMap({initial, move, onMoving, onMoved, onTap, style,
   };
 
   return (
-    <View style={[styles.map, style]}>
+    <View style={styles.map}>
       {status === 'failed' ? (
-        <StateView
-          icon="map"
-          tone="warning"
-          {...(!content.still && {
-            title: t('parking.mapFailed'),
-            text: t('parking.mapFailedText'),
-            action: {variant: 'secondary', title: t('common.retry'), onPress: reopen},
-          })}
-        />
+        <MapFailed still={content.still} onRetry={reopen}>
+          {withoutMap}
+        </MapFailed>
       ) : (
         <MapPage
           key={`${attempt} ${i18n.language}`}
@@ -107,6 +58,7 @@ export default function SpotMap({initial, move, onMoving, onMoved, onTap, style,
           onKilled={status === 'shown' ? reopen : handlers.failed}
         />
       )}
+      {status === 'shown' && children}
       {status === 'loading' && (
         <View style={[StyleSheet.absoluteFill, styles.map]}>
           <StateView loading />

@@ -28,8 +28,9 @@ export default function SyncNote({parking}) {
     );
   }
   if (listed) return <ListOrder parking={parking} />;
-  const count = view ? spots.filter(spot => boxContains(view.box, spot)).length : 0;
-  if (!view || (sync.loading && count === 0)) return <Spinner />;
+  if (!view) return null;
+  const count = spots.filter(spot => boxContains(view.box, spot)).length;
+  if (sync.loading && count === 0) return <Spinner />;
   return (
     <AppText variant="caption" numeric style={styles.count}>
       {sync.result === false

@@ -12,11 +12,7 @@ export default function Toggle({text, value, onChange, style, ...rest}) {
       onPress={() => onChange(!value)}
       style={[styles.pill, value && styles.on, style]}
       {...rest}>
-      <AppText
-        variant="caption"
-        color={value ? colors.text : colors.secondary}
-        maxFontSizeMultiplier={1.4}
-        style={styles.text}>
+      <AppText variant="caption" color={value ? colors.text : colors.secondary} style={styles.text}>
         {text}
       </AppText>
     </Touchable>

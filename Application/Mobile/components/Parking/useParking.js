@@ -3,7 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toPins} from '../../tools/parking/describeSpot';
-import {boxOf, freeAt, searchSpots} from '../../tools/parking/findSpots';
+import {boxOf, byDistance, freeAt, searchSpots, withinReach} from '../../tools/parking/findSpots';
 import {expireAreas} from '../../tools/parking/spotSync';
 import useAreaSync from './useAreaSync';
 import useCachedSpots from './useCachedSpots';
@@ -55,11 +55,18 @@ export default function useParking(wanted) {
 
   // A driver who looks at another part of town wants the spots nearest to that.
   const fromMe = position !== null && (camera.leader !== 'user' || boxContains(view.box, position));
+  const rows = useMemo(() => {
+    if (!listed) return [];
+    if (!view) return spots.map(spot => ({spot}));
+    const sorted = byDistance(spots, fromMe ? position : view.centre);
+    return settledQuery ? sorted : withinReach(sorted, view.box);
+  }, [listed, spots, view, fromMe, position, settledQuery]);
 
   return {
     all,
     spots,
     pins,
+    rows,
     now,
     position,
     camera,
@@ -69,7 +76,6 @@ export default function useParking(wanted) {
     onlyFree,
     setOnlyFree,
     fromMe,
-    origin: fromMe ? position : view?.centre,
     selected: useMemo(() => spots.find(spot => spot.id === selectedId), [spots, selectedId]),
     select(id) {
       const centre = pins?.find(pin => pin.id === id);
@@ -79,6 +85,10 @@ export default function useParking(wanted) {
     search(text) {
       setQuery(text);
       if (text) setListed(true);
+    },
+    showAll() {
+      setQuery('');
+      setOnlyFree(false);
     },
     showList: () => setListed(true),
     showMap() {

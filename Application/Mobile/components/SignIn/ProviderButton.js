@@ -17,11 +17,7 @@ export default function ProviderButton({provider, busy, ...rest}) {
   const {icon, mark, color} = LOOKS[provider];
   const title = t(`account.signIn.${provider}`);
   return (
-    <Touchable
-      aria-label={title}
-      aria-busy={busy}
-      style={[styles.button, styles[provider]]}
-      {...rest}>
+    <Touchable aria-label={title} busy={busy} style={[styles.button, styles[provider]]} {...rest}>
       {busy ? <Spinner color={color} /> : <Icon brand name={icon} size={20} color={mark} />}
       <AppText variant="heading" color={color} centred style={styles.title}>
         {title}

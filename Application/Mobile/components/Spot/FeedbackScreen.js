@@ -1,11 +1,9 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {randomUUID} from 'expo-crypto';
 import memoize from 'lodash/memoize';
 import {useState} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {describeApiError} from '../../tools/api';
-import {confirm} from '../../tools/dialogStore';
 import {notify} from '../../tools/notify';
 import {spotTitle} from '../../tools/parking/describeSpot';
 import {sendReport} from '../../tools/parking/reports';
@@ -16,27 +14,21 @@ import Screen from '../Common/Screen';
 import useAction from '../Common/useAction';
 import useLeaveWhen from '../Common/useLeaveWhen';
 import useSignInGate from '../Common/useSignInGate';
+import useDiscardGuard from '../Contribute/useDiscardGuard';
 
 /** The frame of a correction or report. `toReport` turns the form's values into {type, text, changes?}. */
 export default function FeedbackScreen({title, spot, form, toReport, children}) {
   const {t} = useTranslation();
   const services = useServices();
-  const navigation = useNavigation();
   const gate = useSignInGate();
   const {busy, failure, run} = useAction();
   const [sent, setSent] = useState(false);
   // A retry of the same words reuses their id, so it makes no twin.
   const [idOf] = useState(() => memoize(() => randomUUID(), JSON.stringify));
   useLeaveWhen(sent);
-
-  usePreventRemove(form.formState.isDirty && !sent, async ({data}) => {
-    const leave = await confirm({
-      title: t('parking.feedback.discardTitle'),
-      confirmTitle: t('parking.feedback.discard'),
-      cancelTitle: t('contribute.keepEditing'),
-      danger: true,
-    });
-    if (leave) navigation.dispatch(data.action);
+  useDiscardGuard({
+    unsaved: form.formState.isDirty && !sent,
+    title: t('parking.feedback.discardTitle'),
   });
 
   async function send(values) {
@@ -46,6 +38,9 @@ export default function FeedbackScreen({title, spot, form, toReport, children}) 
     notify(t('parking.feedback.sent'));
     setSent(true);
   }
+
+  // The field at fault may be scrolled out of sight.
+  const pointToErrors = errors => !errors.text && notify(t('contribute.missing.other'), 'warning');
 
   return (
     <Screen
@@ -57,7 +52,7 @@ export default function FeedbackScreen({title, spot, form, toReport, children}) 
           <Button
             title={t('parking.feedback.send')}
             busy={Boolean(busy)}
-            onPress={() => run('send', form.handleSubmit(send))}
+            onPress={() => run('send', form.handleSubmit(send, pointToErrors))}
           />
         </>
       }>

@@ -4,11 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {formatDate} from '../../tools/format';
+import {formatDays, formatPeriod} from '../../tools/parking/describeHours';
 import {
   describeFreedom,
-  formatDays,
   formatDistance,
-  formatPeriod,
   formatPosition,
   spotTitle,
   toPins,

@@ -1,18 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, radius, space} from '../../constants/theme';
+import {space} from '../../constants/theme';
 import {describeProblem, describeRejection} from '../../tools/contribute/describeProblem';
 import {useOutbox} from '../../tools/contribute/outbox';
 import {formatDateTime} from '../../tools/format';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
 import Banner from '../Common/Banner';
-import Button from '../Common/Button';
 import Card from '../Common/Card';
-import IconButton from '../Common/IconButton';
 import ProgressBar from '../Common/ProgressBar';
 import DraftImage from '../Contribute/DraftImage';
-import useSubmissionActions from './useSubmissionActions';
+import SpotSummary from '../Parking/SpotSummary';
+import SubmissionActions from './SubmissionActions';
 
 const TONES = {
   queued: 'warning',
@@ -40,31 +39,21 @@ export default function SubmissionCard({submission, onStale}) {
   const {t} = useTranslation();
   const {id, status, photos, problem, rejectReason} = submission;
   const fraction = useOutbox(outbox => (outbox.sendingId === id ? outbox.fraction : null));
-  const actions = useSubmissionActions(submission, onStale);
   const title =
     submission.addressText.trim() || submission.description.trim() || t('parking.noAddress');
   const idle = fraction === null;
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <View style={styles.head}>
-        <DraftImage photo={photos[0]} style={styles.photo} />
-        <View style={styles.words}>
-          <AppText variant="label" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" numeric>
-            {formatDateTime(submission.at)}
-          </AppText>
-          <View style={styles.row}>
-            <Badge
-              tone={TONES[status]}
-              label={t(`contribute.status.${idle ? status : 'sending'}`)}
-            />
-            <RewardBadge submission={submission} />
-          </View>
+      <SpotSummary
+        photo={<DraftImage photo={photos[0]} style={StyleSheet.absoluteFill} />}
+        title={title}
+        caption={formatDateTime(submission.at)}>
+        <View style={styles.row}>
+          <Badge tone={TONES[status]} label={t(`contribute.status.${idle ? status : 'sending'}`)} />
+          <RewardBadge submission={submission} />
         </View>
-      </View>
+      </SpotSummary>
       {rejectReason ? (
         <Banner
           icon="comment"
@@ -77,33 +66,12 @@ export default function SubmissionCard({submission, onStale}) {
         <AppText variant="caption">{t('contribute.queuedText')}</AppText>
       )}
       {!idle && <ProgressBar label={t('contribute.uploading')} fraction={fraction} />}
-      {idle && actions.length > 0 && (
-        <View style={styles.row}>
-          {actions.map(({name, ...action}) =>
-            name === 'delete' ? (
-              <IconButton
-                key={name}
-                icon="trash"
-                color={colors.danger}
-                label={action.title}
-                disabled={action.busy}
-                onPress={action.onPress}
-              />
-            ) : (
-              <Button key={name} variant="secondary" style={styles.action} {...action} />
-            ),
-          )}
-        </View>
-      )}
+      {idle && <SubmissionActions submission={submission} onStale={onStale} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {padding: space.md},
-  head: {flexDirection: 'row', gap: space.md},
-  photo: {borderRadius: radius.md, height: 72, width: 72},
-  words: {flex: 1, gap: space.xs},
   row: {alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  action: {flexGrow: 1},
 });

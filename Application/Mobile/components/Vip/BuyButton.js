@@ -12,7 +12,7 @@ export default function BuyButton({offer: {plan, price}, changing, store}) {
           rate: t(`vip.rates.${plan}`, {price}),
         })}
         busy={store.busy === plan}
-        disabled={Boolean(store.busy)}
+        disabled={Boolean(store.busy) && store.busy !== plan}
         onPress={() => store.buy(plan)}
       />
       <AppText variant="caption" centred>

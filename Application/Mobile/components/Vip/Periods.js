@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import Badge from '../Common/Badge';
 import Row from '../Common/Row';
 import Section from '../Common/Section';
+import {CompactText} from '../Common/textSize';
 
 const TONES = {active: 'success', queued: 'accent', ended: 'neutral'};
 
@@ -14,7 +15,9 @@ export default function Periods({membership: {periods, rewardMonths}}) {
     <Section title={t('vip.periods')} note={rewardMonths > 0 ? t('vip.rewardNote') : undefined}>
       {periods.map(({id, title, dates, phase}) => (
         <Row key={id} title={title} subtitle={dates}>
-          <Badge tone={TONES[phase]} label={t(`vip.phases.${phase}`)} style={styles.phase} />
+          <CompactText>
+            <Badge tone={TONES[phase]} label={t(`vip.phases.${phase}`)} style={styles.phase} />
+          </CompactText>
         </Row>
       ))}
     </Section>

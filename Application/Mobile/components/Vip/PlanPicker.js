@@ -3,10 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radius, space, surface, tones} from '../../constants/theme';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
+import {useLargeText} from '../Common/textSize';
 import Touchable from '../Common/Touchable';
 
 export default function PlanPicker({plans, chosen, current, onChoose}) {
   const {t} = useTranslation();
+  const stacked = useLargeText();
   return (
     <View role="radiogroup" aria-label={t('vip.choosePlan')} style={styles.plans}>
       {plans.map(({plan, price, saving}) => (
@@ -17,16 +19,18 @@ export default function PlanPicker({plans, chosen, current, onChoose}) {
           style={[styles.plan, plan === chosen && styles.chosen]}
           onPress={() => onChoose(plan)}>
           <View style={[styles.ring, plan === chosen && styles.chosenRing]} />
-          <View style={styles.name}>
-            <AppText variant="label">{t(`vip.plans.${plan}`)}</AppText>
-            {plan === current && <Badge label={t('vip.current')} />}
-            {plan !== current && saving > 0 && (
-              <Badge tone="success" label={t('vip.saving', {saving})} />
-            )}
+          <View style={[styles.words, !stacked && styles.inLine]}>
+            <View style={[styles.name, !stacked && styles.words]}>
+              <AppText variant="label">{t(`vip.plans.${plan}`)}</AppText>
+              {plan === current && <Badge label={t('vip.current')} />}
+              {plan !== current && saving > 0 && (
+                <Badge tone="success" label={t('vip.saving', {saving})} />
+              )}
+            </View>
+            <AppText variant="heading" numeric>
+              {price}
+            </AppText>
           </View>
-          <AppText variant="heading" numeric>
-            {price}
-          </AppText>
         </Touchable>
       ))}
     </View>
@@ -54,10 +58,11 @@ const styles = StyleSheet.create({
     width: 20,
   },
   chosenRing: {backgroundColor: colors.text, borderColor: colors.accent, borderWidth: 6},
+  words: {flex: 1},
+  inLine: {alignItems: 'center', flexDirection: 'row', gap: space.md},
   name: {
     alignItems: 'center',
     columnGap: space.sm,
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
   },

@@ -1,7 +1,9 @@
-import {distanceMetres, isFreeNow} from '@kerbsight/rules';
+import {boxContains, distanceMetres, isFreeNow} from '@kerbsight/rules';
 import deburr from 'lodash/deburr';
 import memoize from 'lodash/memoize';
 import {perObject} from '../perObject';
+
+const LISTED_METRES = 100_000;
 
 /** Text with case, accents and character width evened out. Upper case also unites ß, ı and ς. */
 const fold = text => deburr(text.normalize('NFKD')).toUpperCase().replace(/[‘’]/g, "'");
@@ -26,6 +28,10 @@ export const byDistance = (spots, origin) =>
   spots
     .map(spot => ({spot, metres: distanceMetres(origin, spot)}))
     .sort((a, b) => a.metres - b.metres);
+
+/** Those rows of `byDistance` that are in the map's `box` or a drive away. Only a search lists the rest. */
+export const withinReach = (rows, box) =>
+  rows.filter(({spot, metres}) => metres <= LISTED_METRES || boxContains(box, spot));
 
 export function boxOf(spots) {
   const [lats, lngs] = [spots.map(spot => spot.lat), spots.map(spot => spot.lng)];
