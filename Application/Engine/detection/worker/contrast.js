@@ -1,3 +1,4 @@
+// Prepares RGBA pixels for the models, which ignore opacity.
 import {clamp} from '../../geometry.js';
 
 const CLIPPED_SHARE = 0.01;
@@ -6,30 +7,39 @@ const MIN_RANGE = 24;
 const LIFTED_MEDIAN = 0.35;
 const MIN_GAMMA = 0.55;
 
+// Each pixel as one number, with red in its lowest byte.
+const pixelsOf = ({data}) => new Int32Array(data.buffer);
+
+const brightness = pixel =>
+  (5 * (pixel & 255) + 9 * ((pixel >> 8) & 255) + 2 * ((pixel >> 16) & 255)) >> 4;
+
 /** The brightness of each pixel, 0–255. */
-export function greyOf({data, width, height}) {
-  const grey = new Uint8Array(width * height);
-  for (let pixel = 0; pixel < grey.length; pixel++) {
-    grey[pixel] = (5 * data[4 * pixel] + 9 * data[4 * pixel + 1] + 2 * data[4 * pixel + 2]) >> 4;
-  }
+export function greyOf(image) {
+  const pixels = pixelsOf(image);
+  const grey = new Uint8Array(pixels.length);
+  for (let at = 0; at < pixels.length; at++) grey[at] = brightness(pixels[at]);
   return grey;
 }
 
 /** A function from a share of the pixels to the brightness that they lie below. */
 function quantilesOf(image) {
-  const grey = greyOf(image);
-  const counts = new Uint32Array(256);
-  for (let pixel = 0; pixel < grey.length; pixel++) counts[grey[pixel]]++;
+  const pixels = pixelsOf(image);
+  const counts = new Int32Array(256);
+  for (let at = 0; at < pixels.length; at++) counts[brightness(pixels[at])]++;
   return share => {
     let seen = 0;
-    return counts.findIndex(count => (seen += count) >= share * grey.length);
+    return counts.findIndex(count => (seen += count) >= share * pixels.length);
   };
 }
 
 function applyCurve(image, curve) {
   const levels = new Uint8ClampedArray(256).map((_, level) => 255 * curve(level));
-  const {data} = image;
-  for (let index = 0; index < data.length; index++) data[index] = levels[data[index]];
+  const pixels = pixelsOf(image);
+  for (let at = 0; at < pixels.length; at++) {
+    const pixel = pixels[at];
+    pixels[at] =
+      levels[pixel & 255] | (levels[(pixel >> 8) & 255] << 8) | (levels[(pixel >> 16) & 255] << 16);
+  }
   return image;
 }
 
@@ -59,13 +69,15 @@ export function sharpen(image) {
   const soft = data.slice();
   const row = 4 * image.width;
   for (let at = row; at < data.length - row; at++) {
-    data[at] = 1.5 * soft[at] - (soft[at - 4] + soft[at + 4] + soft[at - row] + soft[at + row]) / 8;
+    const around = soft[at - 4] + soft[at + 4] + soft[at - row] + soft[at + row];
+    data[at] = (12 * soft[at] - around + 4) >> 3;
   }
   return image;
 }
 
 /** Turns a picture into its grey negative, in place. */
 export function negate(image) {
-  greyOf(image).forEach((level, pixel) => image.data.fill(255 - level, 4 * pixel, 4 * pixel + 3));
+  const pixels = pixelsOf(image);
+  for (let at = 0; at < pixels.length; at++) pixels[at] = 0x010101 * (255 - brightness(pixels[at]));
   return image;
 }

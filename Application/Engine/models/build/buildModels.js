@@ -4,9 +4,9 @@ import {mkdir, readdir, readFile, rename, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import * as classes from '../classes.js';
-import {prune} from './graph.js';
 import {writeOnnx} from './onnxFile.js';
 import {RECIPES} from './recipes.js';
+import {takeRgba} from './takeRgba.js';
 
 const HERE = fileURLToPath(new URL('.', import.meta.url));
 const CACHE = join(HERE, '../../.cache/models');
@@ -28,8 +28,7 @@ export async function buildModels() {
   for (const [name, recipe] of Object.entries(RECIPES)) {
     paths[name] = join(CACHE, `${name}-${version}.onnx`);
     if (existsSync(paths[name])) continue;
-    const graph = await recipe();
-    prune(graph);
+    const graph = takeRgba(await recipe());
     const unfinished = `${paths[name]}.${process.pid}`;
     await writeFile(unfinished, writeOnnx(graph));
     await rename(unfinished, paths[name]);

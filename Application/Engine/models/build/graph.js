@@ -24,10 +24,21 @@ export function addNode(graph, op, inputs, attrs = {}) {
   return output;
 }
 
-/** Adds a convolution whose weights are `weightAt(output, input, row, column)`. */
-export function addConv(graph, input, {dims, weightAt, bias, attrs}) {
-  const [outputs, inputs, rows, columns] = dims;
-  const weights = new Float32Array(outputs * inputs * rows * columns).map((_, index) =>
+const FLOAT = 1;
+
+export const asFloats = (graph, tensor) => addNode(graph, 'Cast', [tensor], {to: FLOAT});
+
+/** Adds a Slice, in the form that it has from opset 10 on. */
+export function addSlice(graph, tensor, {starts, ends, axes}) {
+  const bounds = [starts, ends, axes].map(list =>
+    addConstant(graph, [list.length], list, Int32Array),
+  );
+  return addNode(graph, 'Slice', [tensor, ...bounds]);
+}
+
+/** The weights `weightAt(output, input, row, column)` of a convolution, in ONNX's order. */
+export const tabulate = ([outputs, inputs, rows, columns], weightAt) =>
+  new Float32Array(outputs * inputs * rows * columns).map((_, index) =>
     weightAt(
       Math.floor(index / (inputs * rows * columns)),
       Math.floor(index / (rows * columns)) % inputs,
@@ -35,23 +46,30 @@ export function addConv(graph, input, {dims, weightAt, bias, attrs}) {
       index % columns,
     ),
   );
+
+export function addConv(graph, input, {dims, weightAt, bias, attrs}) {
   const parameters = [
-    addConstant(graph, dims, weights),
-    addConstant(graph, [outputs], bias ?? new Float32Array(outputs)),
+    addConstant(graph, dims, tabulate(dims, weightAt)),
+    addConstant(graph, [dims[0]], bias ?? new Float32Array(dims[0])),
   ];
   return addNode(graph, 'Conv', [input, ...parameters], attrs);
 }
 
-/** A convolution's weights and bias, to read or edit in place. It gains a zero bias if it has none. */
-export function parametersOf(graph, conv) {
+export function weightsOf(graph, conv) {
   const {dims, data: weights} = graph.constants.get(conv.inputs[1]);
-  conv.inputs[2] ??= addConstant(graph, [dims[0]], new Float32Array(dims[0]));
   return {
     dims,
     weights,
-    bias: graph.constants.get(conv.inputs[2]).data,
     weightAt: (o, i, y, x) => weights[((o * dims[1] + i) * dims[2] + y) * dims[3] + x],
   };
+}
+
+/** A convolution's weights and bias, to read or edit in place. It gains a zero bias if it has none. */
+export function parametersOf(graph, conv) {
+  const kernel = weightsOf(graph, conv);
+  const [outputs] = kernel.dims;
+  conv.inputs[2] ??= addConstant(graph, [outputs], new Float32Array(outputs));
+  return {...kernel, bias: graph.constants.get(conv.inputs[2]).data};
 }
 
 /** Makes everything that read `tensor` read `replacement`. */

@@ -68,25 +68,25 @@ export function readOnnx(bytes) {
   };
 }
 
-/** The file's one input is `pixels`, 1 × 3 × height × width, of any size. */
+/** The file's one input is `pixels`, 1 × height × width × 4 bytes, of any size. */
 export function writeOnnx({opset, input, outputs, nodes, constants}) {
   const publicNames = new Map(
     Object.entries({pixels: input, ...outputs}).map(([name, tensor]) => [tensor, name]),
   );
   const rename = tensor => publicNames.get(tensor) ?? tensor;
-  const floats = (name, shape) => ({
+  const typed = (name, type, shape) => ({
     name,
-    type: {tensorType: {elemType: TensorProto.DataType.FLOAT, shape}},
+    type: {tensorType: {elemType: TensorProto.DataType[type], shape}},
   });
-  const dim = [{dimValue: 1}, {dimValue: 3}, {dimParam: 'height'}, {dimParam: 'width'}];
+  const dim = [{dimValue: 1}, {dimParam: 'height'}, {dimParam: 'width'}, {dimValue: 4}];
   const used = new Set(nodes.flatMap(node => node.inputs).filter(name => constants.has(name)));
   return ModelProto.encode({
     irVersion: 8,
     opsetImport: [{domain: '', version: opset}],
     graph: {
       name: 'kerbsight',
-      input: [floats('pixels', {dim})],
-      output: Object.keys(outputs).map(name => floats(name)),
+      input: [typed('pixels', 'UINT8', {dim})],
+      output: Object.keys(outputs).map(name => typed(name, 'FLOAT')),
       initializer: [...used].map(name => writeTensor(name, constants.get(name))),
       node: nodes.map(({op, inputs, output, moreOutputs = [], attrs}) => ({
         opType: op,

@@ -1,14 +1,32 @@
 // onnxruntime's wasm multiplies 8-bit matrices over twice as fast as floats. Weights are rounded
 // here, with a scale for each filter. Activations are scaled at run time, so nothing is calibrated.
-import {addConstant, addNode, parametersOf, producerOf, prune, replaceTensor} from './graph.js';
+import {
+  addConstant,
+  addNode,
+  asFloats,
+  consumersOf,
+  parametersOf,
+  producerOf,
+  prune,
+  replaceTensor,
+} from './graph.js';
 
-const ZERO = 128;
-const FLOAT = 1;
+export const ZERO = 128;
 // Below these sizes, converting the activations costs as much as the faster product saves.
 const MIN_FILTER_SIZE = 128;
 const MIN_FILTERS = 16;
 
-function quantiseConv(graph, conv) {
+/** The names of a tensor's bytes, scale and zero, which all its 8-bit convolutions share. */
+function bytesOf(graph, tensor) {
+  const op = 'DynamicQuantizeLinear';
+  const node =
+    consumersOf(graph, tensor).find(consumer => consumer.op === op) ??
+    producerOf(graph, addNode(graph, op, [tensor]));
+  node.moreOutputs = [`${node.output}Scale`, `${node.output}Zero`];
+  return [node.output, ...node.moreOutputs];
+}
+
+export function quantiseConv(graph, conv) {
   const {dims, weights, bias} = parametersOf(graph, conv);
   const filterSize = weights.length / dims[0];
   const steps = bias.map((_, filter) => {
@@ -19,9 +37,7 @@ function quantiseConv(graph, conv) {
     (value, i) => ZERO + Math.round(value / steps[Math.floor(i / filterSize)]),
   );
 
-  const bytes = addNode(graph, 'DynamicQuantizeLinear', [conv.inputs[0]]);
-  const [scale, zero] = [`${bytes}Scale`, `${bytes}Zero`];
-  graph.nodes.at(-1).moreOutputs = [scale, zero];
+  const [bytes, scale, zero] = bytesOf(graph, conv.inputs[0]);
   const sums = addNode(
     graph,
     'ConvInteger',
@@ -35,7 +51,7 @@ function quantiseConv(graph, conv) {
   );
   const perFilter = values => addConstant(graph, [1, dims[0], 1, 1], values);
   const scaled = addNode(graph, 'Mul', [
-    addNode(graph, 'Cast', [sums], {to: FLOAT}),
+    asFloats(graph, sums),
     addNode(graph, 'Mul', [scale, perFilter(steps)]),
   ]);
   replaceTensor(graph, conv.output, addNode(graph, 'Add', [scaled, perFilter(bias)]));
@@ -43,7 +59,8 @@ function quantiseConv(graph, conv) {
 
 export function quantise(graph) {
   prune(graph);
-  for (const conv of graph.nodes.filter(node => node.op === 'Conv')) {
+  const hasFixedWeights = ({op, inputs}) => op === 'Conv' && graph.constants.has(inputs[1]);
+  for (const conv of graph.nodes.filter(hasFixedWeights)) {
     const [filters, inputs, rows, columns] = graph.constants.get(conv.inputs[1]).dims;
     const isLarge = filters >= MIN_FILTERS && inputs * rows * columns >= MIN_FILTER_SIZE;
     const seesOnePixel = producerOf(graph, conv.inputs[0])?.op === 'GlobalAveragePool';

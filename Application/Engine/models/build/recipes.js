@@ -4,11 +4,12 @@ import {createRequire} from 'node:module';
 import {dirname, join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {DISTANCE_BINS, OBJECT_CLASSES, READER_CHARACTERS} from '../classes.js';
-import {addConstant, addConv, addNode, parametersOf, producerOf} from './graph.js';
+import {addConv, addNode, addSlice, parametersOf, producerOf, replaceTensor} from './graph.js';
 import {readOnnx} from './onnxFile.js';
-import {quantise} from './quantise.js';
+import {quantise, quantiseConv} from './quantise.js';
 import {foldNormalisation, simplify} from './simplify.js';
 import {shortenTextHead} from './textHead.js';
+import {lightenTextNeck} from './textNeck.js';
 import {readTfjs} from './tfjsGraph.js';
 
 const require = createRequire(import.meta.url);
@@ -81,16 +82,14 @@ async function textFinder() {
     deviation: IMAGENET.deviation.toReversed(),
   });
   shortenTextHead(graph);
+  lightenTextNeck(graph);
   return quantise(graph);
 }
 
 /** Integer convolutions need opset 11, where Slice takes its bounds as inputs. */
 function upgradeOpset(graph) {
   for (const slice of graph.nodes.filter(node => node.op === 'Slice')) {
-    for (const name of ['starts', 'ends', 'axes']) {
-      slice.inputs.push(addConstant(graph, [1], slice.attrs[name], Int32Array));
-    }
-    slice.attrs = {};
+    replaceTensor(graph, slice.output, addSlice(graph, slice.inputs[0], slice.attrs));
   }
   graph.opset = 11;
 }
@@ -105,25 +104,20 @@ async function textReader() {
   const [product, sum] = graph.nodes.slice(-3);
   const {dims, data: weights} = graph.constants.get(product.inputs[1]);
   const {data: bias} = graph.constants.get(sum.inputs[1]);
-  const logitsOf = columns => {
-    const rows = range(0, dims[0]).flatMap(row =>
-      columns.map(column => weights[row * dims[1] + column]),
-    );
-    return addNode(graph, 'Add', [
-      addNode(graph, 'MatMul', [
-        product.inputs[0],
-        addConstant(graph, [dims[0], columns.length], rows),
-      ]),
-      addConstant(
-        graph,
-        [columns.length],
-        columns.map(column => bias[column]),
-      ),
-    ]);
-  };
-  const bestOther = addNode(graph, 'ReduceMax', [logitsOf(others)], {axes: [2]});
-  const logits = addNode(graph, 'Concat', [logitsOf(kept), bestOther], {axis: 2});
-  graph.outputs = {characters: addNode(graph, 'Softmax', [logits], {axis: 2})};
+  const transpose = producerOf(graph, product.inputs[0]);
+  const squeeze = producerOf(graph, transpose.inputs[0]);
+  const logitsOf = columns =>
+    addConv(graph, squeeze.inputs[0], {
+      dims: [columns.length, dims[0], 1, 1],
+      weightAt: (o, i) => weights[i * dims[1] + columns[o]],
+      bias: columns.map(column => bias[column]),
+    });
+  // These are half of the reader's bytes, and need only be roughly right.
+  const otherLogits = logitsOf(others);
+  const bestOther = addNode(graph, 'ReduceMax', [otherLogits], {axes: [1]});
+  quantiseConv(graph, producerOf(graph, otherLogits));
+  squeeze.inputs = [addNode(graph, 'Concat', [logitsOf(kept), bestOther], {axis: 1})];
+  graph.outputs = {characters: addNode(graph, 'Softmax', [transpose.output], {axis: 2})};
   upgradeOpset(graph);
   return quantise(prepare(graph, {...UNIT_RANGE, order: 'BGR'}));
 }

@@ -81,6 +81,16 @@ function foldBeforeConvs(graph) {
   }
 }
 
+/** Maps that are joined and then pooled are pooled first, which leaves a quarter to join. */
+function poolFirst(graph) {
+  for (const pool of graph.nodes.filter(node => node.op === 'MaxPool')) {
+    const concat = producerOf(graph, pool.inputs[0]);
+    if (concat.op !== 'Concat' || consumersOf(graph, concat.output).length > 1) continue;
+    const pooled = concat.inputs.map(part => addNode(graph, pool.op, [part], pool.attrs));
+    replaceTensor(graph, pool.output, addNode(graph, concat.op, pooled, concat.attrs));
+  }
+}
+
 /** Decayed weights make subnormal products, which many processors compute very slowly. */
 function flushTinyWeights(graph) {
   for (const {data} of graph.constants.values()) {
@@ -91,7 +101,13 @@ function flushTinyWeights(graph) {
 }
 
 export function simplify(graph) {
-  for (const rewrite of [fuseHardSwish, foldAfterConvs, foldBeforeConvs, flushTinyWeights]) {
+  for (const rewrite of [
+    fuseHardSwish,
+    foldAfterConvs,
+    foldBeforeConvs,
+    poolFirst,
+    flushTinyWeights,
+  ]) {
     prune(graph);
     rewrite(graph);
   }
@@ -100,7 +116,7 @@ export function simplify(graph) {
 
 /**
  * Lets a network that was trained on (pixel − mean) / deviation, in its own channel order, take
- * what every model here takes: RGB − 127.5.
+ * RGB − 127.5.
  */
 export function foldNormalisation(graph, {order, mean, deviation}) {
   const [conv] = consumersOf(graph, graph.input);
