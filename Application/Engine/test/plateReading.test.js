@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {choosePlates} from '../detection/choosePlates.js';
 import {judgePlate} from '../detection/judgePlate.js';
 import {spellFreely, spellPlates} from '../detection/worker/spell.js';
-import {voteReadings} from '../detection/worker/voteReadings.js';
+import {isSettled, voteReadings} from '../detection/worker/voteReadings.js';
 import {READER_CHARACTERS} from '../models/classes.js';
 
 const COLUMNS = ['_', ...READER_CHARACTERS, '?'];
@@ -46,6 +46,15 @@ test('a text that every view allows beats one that a single view is sure of', ()
     textOf('white', ending({K: 0.9, X: 0.1}), ending({X: 0.4, Y: 0.6}), ending({X: 0.35, V: 0.65})),
     'KS24TRX',
   );
+});
+
+test('views that agree settle a vote, unless the province is missing', () => {
+  const settles = (colour, ...views) => isSettled({...voteReadings(views, colour), colour}, views);
+  const [x, k] = [0.6, 0.4].map(odds => view('KS24 TR', {X: odds, K: 1 - odds}));
+  assert.ok(settles('white', x, x));
+  assert.ok(!settles('white', x, k, x));
+  assert.ok(settles('white', x, k, x, x));
+  assert.ok(!settles('blue', view('D73562'), view('D73562')));
 });
 
 const read = (raw, more) => ({

@@ -1,6 +1,5 @@
 // Reads one plate: finds its rows exactly, then votes over differently framed views of them.
 import {runModel} from '../../models/runtime.js';
-import {isChinesePlate} from '../plateGrammar.js';
 import {plateMerit} from '../plateMerit.js';
 import {enclose, extend, offsetFrom, pointOn} from '../textLine.js';
 import {negate, stretchContrast} from './contrast.js';
@@ -9,7 +8,7 @@ import {locateRows} from './locateRows.js';
 import {plateColour} from './plateColour.js';
 import {spanOf, spellFreely, spellPlates, stepsOf} from './spell.js';
 import {straighten} from './straighten.js';
-import {voteReadings} from './voteReadings.js';
+import {isSettled, lacksProvince, voteReadings} from './voteReadings.js';
 
 const READER_HEIGHT = 48;
 // Margins are in character heights, and `width` is in the reader's pixels.
@@ -22,7 +21,6 @@ const VIEWS = [
   {left: 0.4, right: 0, above: 0.45, width: 208},
 ];
 const WIDE_VIEW = {left: 2.4, right: 2.4, above: 0.3, width: 224};
-const SURE_SCORE = 0.9;
 
 function frame(row, {left, right, above}) {
   const [before, after, margin] = [left, right, above].map(share => share * row.height);
@@ -69,12 +67,9 @@ const colourOf = (image, row) =>
     straighten(image, {...row, length: 0.8 * row.length, height: 1.1 * row.height}, 64, 14),
   );
 
-const lacksProvince = ({text, colour}) =>
-  ['blue', 'green'].includes(colour) && !isChinesePlate(text);
-
 const spell = steps => ({raw: spellFreely(steps), plates: spellPlates(steps)});
 
-/** Votes over views of glanced rows, top first, until it is sure. */
+/** Votes over views of glanced rows, top first, until the vote is settled. */
 async function readRows(image, rows, thorough) {
   const colour = colourOf(image, rows.at(-1));
   const first = rows.flatMap(row => row.steps);
@@ -87,7 +82,7 @@ async function readRows(image, rows, thorough) {
     for (const row of rows) steps.push(...(await look(image, row, view)));
     seen.push(spell(steps));
     vote = voteReadings(seen, colour);
-    if (vote.textScore > SURE_SCORE && !lacksProvince({...vote, colour})) break;
+    if (isSettled({...vote, colour}, seen)) break;
   }
   return {...vote, colour, raw, line: rows.reduce(enclose), rowHeight: rows.at(-1).height};
 }

@@ -1,5 +1,5 @@
 import {fitsLayout, spellLatin} from '../latinLayouts.js';
-import {isChinesePlate, normalisePlate, plateFormat} from '../plateGrammar.js';
+import {isChinesePlate, normalisePlate, plateFormat, plateKey} from '../plateGrammar.js';
 
 // Prior odds against a Latin plate in a national layout.
 const FREE_FORM_ODDS = 0.15;
@@ -10,6 +10,8 @@ const CHINESE_COLOUR_ODDS = 1000;
 // A Chinese serial number seldom has over two letters.
 const MANY_LETTERS_ODDS = 0.5;
 const COLOURS = {chinese: 'blue', newEnergy: 'green'};
+const SURE_SCORE = 0.9;
+const SETTLING_LEAD = 2;
 
 function priorOf(key, colour) {
   const format = plateFormat(key);
@@ -57,4 +59,14 @@ export function voteReadings(views, colour) {
       );
   const isGuess = isChinesePlate(key) && !views.some(({raw}) => raw.includes(key[0]));
   return {text, textScore: Math.min(serialSupport, isGuess ? lead / 2 : lead)};
+}
+
+export const lacksProvince = ({text, colour}) =>
+  Object.values(COLOURS).includes(colour) && !isChinesePlate(text);
+
+/** Whether a vote needs no more views: it is sure, or most views spell its text with no grammar. */
+export function isSettled(vote, views) {
+  const agreeing = views.filter(({raw}) => plateKey(raw) === plateKey(vote.text)).length;
+  const lead = agreeing - (views.length - agreeing);
+  return (vote.textScore > SURE_SCORE || lead >= SETTLING_LEAD) && !lacksProvince(vote);
 }
