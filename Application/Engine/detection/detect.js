@@ -12,7 +12,7 @@ import {isCutOff, pyramid, tilesOf} from './tiles.js';
 const HINT_SCORE = 0.25;
 const REPORT_SCORE = 0.35;
 // How often each finder calls `each`, for progress.
-const ROUNDS = {plates: 4, faces: 2};
+const ROUNDS = {plates: 6, faces: 2};
 
 /** A car with a legible plate is about 140 px wide, so a third of the picture's size shows it. */
 async function photoObjects(source, each) {
@@ -47,9 +47,10 @@ export async function detect(source, {find, signal, onProgress}) {
     return (await pMap(items, run, {concurrency: 2 * poolSize(), signal})).flat();
   }
 
-  const objects = await photoObjects(source, each);
-  const ofKind = (kind, minScore) =>
-    objects.filter(one => one.kind === kind && one.score >= minScore);
+  // The other finders start at once, with the work that needs no objects.
+  const objects = photoObjects(source, each);
+  const ofKind = async (kind, minScore) =>
+    (await objects).filter(one => one.kind === kind && one.score >= minScore);
   const finders = {
     plates: () => photoPlates(source, ofKind('vehicle', HINT_SCORE), each),
     faces: () => photoFaces(source, ofKind('person', HINT_SCORE), each),
@@ -57,6 +58,6 @@ export async function detect(source, {find, signal, onProgress}) {
     persons: () => ofKind('person', REPORT_SCORE),
     trafficLights: () => ofKind('trafficLight', REPORT_SCORE),
   };
-  const found = await Promise.all(find.map(kind => finders[kind]()));
+  const [, ...found] = await Promise.all([objects, ...find.map(kind => finders[kind]())]);
   return found.flat().map(detection => ({...detection, box: clipTo(detection.box, source)}));
 }

@@ -11,6 +11,7 @@ const CLOSE_UP_CONTEXT = 3;
  * @param scale model pixels for each source pixel
  * @param model 'faceBoxes' sees faces from about 30 model pixels up. 'blazeFace' sees them from
  *   about 10 to 130, also turned or half hidden, and costs more for each pixel.
+ * @param canWait lets the workers' other tasks go first
  */
 export async function findFaces(
   source,
@@ -19,10 +20,11 @@ export async function findFaces(
     scale = 1,
     model = 'faceBoxes',
     minScore = MIN_SCORES[model],
+    canWait = false,
   } = {},
 ) {
   const {image, toSource} = crop(source, region, inputSize(region, scale));
-  const found = await runTask(model, image, {minScore});
+  const found = await runTask(model, image, {minScore, canWait});
   return found.map(face => ({...face, box: toSource(face.box)}));
 }
 

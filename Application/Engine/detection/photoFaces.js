@@ -29,22 +29,25 @@ function surveysOf(source) {
     tilesOf(source, scale, {side: 1152, overlap: 96}),
   );
   return [
-    ...tiles.map(tile => ({...tile, model: 'faceBoxes'})),
     ...BLAZE_FACE_SIZES.map(size => ({
       region: wholePicture(source),
       scale: scaleAt(size),
       model: 'blazeFace',
     })),
+    // The plate search is a chain of steps, and these many tiles fill the gaps between them.
+    ...tiles.map(tile => ({...tile, model: 'faceBoxes', canWait: true})),
   ];
 }
 
-async function nominate(source, surveys, persons, each) {
-  const found = await each(surveys, async survey => {
+const takeSurveys = (source, surveys, each) =>
+  each(surveys, async survey => {
     const faces = await findFaces(source, {...survey, minScore: NOMINEE_SCORES[survey.model]});
     return faces
       .filter(({box}) => !isCutOff(box, survey, source))
       .map(face => ({...face, model: survey.model}));
   });
+
+function nominate(found, persons) {
   const heads = persons.map(person => ({...headOf(person), score: NOMINEE_SCORES.head}));
   return cluster([...found, ...heads], (a, b) => overlap(a.box, b.box) > 0.3).map(group => ({
     ...blend(group),
@@ -58,8 +61,15 @@ async function nominate(source, surveys, persons, each) {
  * The faces that the surveys, [{region, scale, model}], and close-ups of their doubtful finds show.
  * Each `score` is the chance of a face. `each(items, step)` maps a list and flattens the results.
  */
-export async function facesBySurveys(source, surveys, persons, each, maxCloseUps = MAX_CLOSE_UPS) {
-  const nominees = await nominate(source, surveys, persons, each);
+export async function facesBySurveys(
+  source,
+  surveys,
+  findingPersons,
+  each,
+  maxCloseUps = MAX_CLOSE_UPS,
+) {
+  const [found, persons] = await Promise.all([takeSurveys(source, surveys, each), findingPersons]);
+  const nominees = nominate(found, persons);
   const clearCount = nominees.filter(
     ({score, isSeconded}) => score >= CLEAR_SCORE && isSeconded,
   ).length;
@@ -96,5 +106,5 @@ export async function facesBySurveys(source, surveys, persons, each, maxCloseUps
   return cluster([...faces, ...tinyHeads], isRepeat).map(([best]) => best);
 }
 
-export const photoFaces = (source, persons, each) =>
-  facesBySurveys(source, surveysOf(source), persons, each);
+export const photoFaces = (source, findingPersons, each) =>
+  facesBySurveys(source, surveysOf(source), findingPersons, each);

@@ -26,16 +26,20 @@ const FAINT_SCORE = 0.3;
 
 const isInside = (plate, {box}) => shareInside(plate.box, box) > 0.7;
 
-async function search(source, plan, vehicles, known, each) {
-  const {wholeSizes, vehicleSize, minVehicleSide, maxVehicles, negative} = plan;
-  const closeLooks = vehicles
+const closeLooksAt = (vehicles, source, {vehicleSize, minVehicleSide, maxVehicles}) =>
+  vehicles
     .filter(({box}) => area(box) >= minVehicleSide ** 2)
     .sort((a, b) => area(b.box) - area(a.box))
     .slice(0, maxVehicles)
     .map(({box}) => clipTo(grow(box, 1.1), source))
     .map(region => ({region, scale: Math.min(MAX_ZOOM, vehicleSize / Math.sqrt(area(region)))}));
-  const looks = [...wholeSizes.map(size => ({size})), ...closeLooks];
-  const found = await each(looks, look => findPlates(source, {...look, negative}));
+
+/** `vehicles` may be a promise: the looks at the whole picture do not wait for it. */
+async function search(source, plan, vehicles, known, each) {
+  const take = looks => each(looks, look => findPlates(source, {...look, negative: plan.negative}));
+  const lookClosely = async () => take(closeLooksAt(await vehicles, source, plan));
+  const wholeLooks = plan.wholeSizes.map(size => ({size}));
+  const found = (await Promise.all([take(wholeLooks), lookClosely()])).flat();
   const fresh = found.filter(
     one => one.box.w >= MIN_PLATE_WIDTH && !known.some(plate => isInside(one, plate)),
   );
@@ -48,9 +52,10 @@ async function search(source, plan, vehicles, known, each) {
   );
 }
 
-/** The plates of a photo whose vehicles are known. `each(items, step)` maps a list and flattens the results. */
-export async function photoPlates(source, vehicles, each) {
-  const first = await search(source, FIRST_SEARCH, vehicles, [], each);
+/** The plates of a photo. `each(items, step)` maps a list and flattens the results. */
+export async function photoPlates(source, findingVehicles, each) {
+  const first = await search(source, FIRST_SEARCH, findingVehicles, [], each);
+  const vehicles = await findingVehicles;
   const known = choosePlates(first, vehicles).filter(
     ({text, textScore}) => textScore > 0.3 && text.length > 5,
   );

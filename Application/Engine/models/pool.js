@@ -24,9 +24,14 @@ export const poolSize = pool.size;
 /** Starts the workers and loads the models for `find`, a list such as ['plates', 'faces']. */
 export const warmModels = find => pool.warm([...new Set(find.flatMap(kind => MODELS_FOR[kind]))]);
 
-/** Runs a task of detection/worker/tasks.js. The image's pixels move to the worker. */
-export const runTask = (name, image, options) =>
-  pool.run({name, image, options, models: name === 'textReader' ? ['textFinder', name] : [name]});
+/**
+ * Runs a task of detection/worker/tasks.js. The image's pixels move to the worker. One that
+ * `canWait` lets all others go first.
+ */
+export function runTask(name, image, {canWait, ...options}) {
+  const models = name === 'textReader' ? ['textFinder', name] : [name];
+  return pool.run({name, image, options, models, canWait});
+}
 
 /** Frees the workers' memory and rejects their tasks. The next task starts them again. */
 export const releasePool = pool.release;

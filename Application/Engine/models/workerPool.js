@@ -4,17 +4,27 @@ import {EngineError} from '../errors.js';
 // A second task waits inside each worker, so that a busy main thread leaves no worker idle.
 const TASKS_PER_WORKER = 2;
 
+/** Loads one asset at a time, which bounds memory, and once for all the workers that wait for it. */
+function shareLoads(loadAsset) {
+  const loads = new Map();
+  return name => {
+    if (!loads.has(name)) {
+      const load = Promise.allSettled(loads.values())
+        .then(() => loadAsset(name))
+        .finally(() => loads.delete(name));
+      loads.set(name, load);
+    }
+    return loads.get(name);
+  };
+}
+
 /** One worker, with the models that it has been asked for so far. */
 function startMember({spawn, loadAsset}) {
   const worker = spawn();
   const remote = wrap(worker);
   const pending = new Set();
   const loaded = new Set();
-  const handOver = async name => {
-    const bytes = await loadAsset(name);
-    return transfer(bytes, [bytes.buffer]);
-  };
-  let ready = handOver('ort-wasm').then(bytes => remote.startRuntime(bytes));
+  let ready = loadAsset('ort-wasm').then(bytes => remote.startRuntime(bytes));
 
   const member = {
     stopped: false,
@@ -28,7 +38,9 @@ function startMember({spawn, loadAsset}) {
     run({models, name, image, options}) {
       for (const model of models.filter(one => !loaded.has(one))) {
         loaded.add(model);
-        ready = ready.then(async () => remote.loadModel(model, await handOver(model)));
+        ready = Promise.all([loadAsset(model), ready]).then(([bytes]) =>
+          remote.loadModel(model, bytes),
+        );
       }
       return new Promise((resolve, reject) => {
         pending.add(reject);
@@ -53,9 +65,10 @@ export function createWorkerPool({spawn, loadAsset, size: initialSize}) {
   let size = initialSize;
   let members = [];
   const queue = [];
+  const loadShared = shareLoads(loadAsset);
 
   function addMember() {
-    members.push(startMember({spawn, loadAsset}));
+    members.push(startMember({spawn, loadAsset: loadShared}));
     return members.at(-1);
   }
 
@@ -70,7 +83,8 @@ export function createWorkerPool({spawn, loadAsset, size: initialSize}) {
     while (queue.length) {
       const member = freeMember();
       if (!member) return;
-      const {task, resolve, reject} = queue.shift();
+      const pressing = queue.findIndex(({task}) => !task.canWait);
+      const [{task, resolve, reject}] = queue.splice(Math.max(0, pressing), 1);
       member.run(task).then(resolve, reject).finally(dispatch);
     }
   }

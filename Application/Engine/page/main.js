@@ -1,6 +1,6 @@
 import {EngineError} from '../errors.js';
 import {selfCheck} from '../media/selfCheck.js';
-import {configurePool, releasePool} from '../models/pool.js';
+import {configurePool, releasePool, warmModels} from '../models/pool.js';
 import {configureAssets} from './assets.js';
 import {onMessage, send} from './bridge.js';
 import {createJobContext} from './jobContext.js';
@@ -10,11 +10,14 @@ const running = new Map();
 const loadId = Math.random().toString(36);
 let poolSize = null;
 
-/** Export and the search for what it masks. Thumbnails and the live view need not wait. */
-const needsSelfCheck = (name, {find = []}) =>
-  name === 'exportMasked' ||
-  (['warm', 'scanPhoto', 'scanVideo'].includes(name) &&
-    (find.includes('plates') || find.includes('faces')));
+/** Export, and the search for what it masks, wait for the self-check. Other jobs need not. */
+async function prepareFor(name, {find = []}) {
+  const isSearch =
+    ['warm', 'scanPhoto', 'scanVideo'].includes(name) &&
+    (find.includes('plates') || find.includes('faces'));
+  if (isSearch) await Promise.all([selfCheck(), warmModels(find)]);
+  else if (name === 'exportMasked') await selfCheck();
+}
 
 /** Frees the workers' memory, unless another job may be using them. */
 const releaseModels = () => running.size === 1 && releasePool();
@@ -29,7 +32,7 @@ async function runJob({id, name, params = {}, workers, readsFiles}) {
     const load = jobModules[`../jobs/${name}.js`];
     if (!load) throw new Error(`There is no job named ${name}.`);
     const job = {...createJobContext(id, controller.signal), releaseModels};
-    if (needsSelfCheck(name, params)) await selfCheck();
+    await prepareFor(name, params);
     const result = await (await load())(params, job);
     send({type: 'done', id, result, timings: job.timings()});
   } catch (error) {

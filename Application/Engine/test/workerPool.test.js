@@ -19,9 +19,15 @@ function echoPool(context, size) {
     workers.push(worker);
     return worker;
   }
-  const pool = createWorkerPool({spawn, size, loadAsset: async () => new Uint8Array(1)});
+  const assets = [];
+  async function loadAsset(name) {
+    if (name === 'missing') throw new Error('no such file');
+    assets.push(name);
+    return new Uint8Array(1);
+  }
+  const pool = createWorkerPool({spawn, size, loadAsset});
   context.after(pool.release);
-  return {pool, workers};
+  return {pool, workers, assets};
 }
 
 test('workers and models are started only as tasks need them', async context => {
@@ -38,13 +44,29 @@ test('workers and models are started only as tasks need them', async context => 
   assert.equal(workers.length, 2);
 });
 
-test('warming loads the models into every worker', async context => {
-  const {pool, workers} = echoPool(context, 3);
+test('warming loads the models into every worker, and reads each file once', async context => {
+  const {pool, workers, assets} = echoPool(context, 3);
   await pool.warm(['a', 'b']);
   assert.deepEqual(
     workers.map(({models}) => models),
     Array(3).fill(['a', 'b']),
   );
+  assert.deepEqual(assets, ['ort-wasm', 'a', 'b']);
+});
+
+test('a missing model fails its own task only', async context => {
+  const {pool} = echoPool(context, 2);
+  const [lost, kept] = [task('lost', ['missing']), task('kept')].map(pool.run);
+  await assert.rejects(lost, {detail: {reason: 'no such file'}});
+  assert.equal(await kept, 'kept');
+});
+
+test('a task that can wait lets later ones go first', async context => {
+  const {pool} = echoPool(context, 1);
+  const done = [];
+  const run = async name => done.push(await pool.run({...task(name), canWait: name === 'c'}));
+  await Promise.all([...'abcde'].map(run));
+  assert.equal(done.join(''), 'abdec');
 });
 
 test('a crashed worker fails its own tasks, and a new one takes the rest', async context => {
