@@ -2,6 +2,7 @@ import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
 import {driveVideo} from '../support/driveFiles.js';
 import {expect, test} from '../support/fixtures.js';
+import {holdCalls} from '../support/holdCalls.js';
 import {chip, openDrive, SLOW, usesSpent} from '../support/recognitionFlow.js';
 import {storedRecords, videoRows} from '../support/recordFlow.js';
 
@@ -20,8 +21,10 @@ test('acceptance check 8: a plate, then Auto-recognise, gives a card for referen
   await expect(page.getByTestId('chosen-outline')).toHaveAccessibleName(/KS24TRX/);
 
   await test.step('cancelling costs nothing', async () => {
+    const letWrite = await holdCalls(page, 'files', 'writeRange');
     await phone.button('Auto-recognise').click();
-    await phone.button('Cancel').dispatchEvent('click');
+    await phone.button('Cancel').click();
+    await letWrite();
     await expect(phone.text('3 left this month')).toBeVisible(SLOW);
     expect(await storedRecords(page, 'result')).toEqual([]);
   });
