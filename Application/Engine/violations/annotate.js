@@ -4,7 +4,7 @@ import {writeImage} from '../media/writeImage.js';
 import {withPictures} from './pictures.js';
 
 const MAX_SIDE = 1280;
-const INK = {accused: '#FF6470', cleared: '#3DDC97', road: '#FFC24B', edge: 'rgba(1, 9, 20, 0.7)'};
+const INK = {accused: '#FF6470', chosen: '#2F8CFF', road: '#FFC24B', edge: 'rgba(1, 9, 20, 0.7)'};
 
 /** A copy of the line on either side of it, so that the paint itself stays in plain view. */
 function rails(line, gap) {
@@ -28,10 +28,10 @@ function drawMarks(context, {kind, marks: {vehicle, line, lamp}}) {
 
   Object.assign(context, {lineCap: 'round', lineJoin: 'round'});
   rails(line, 3 * weight).forEach(rail =>
-    stroke(INK.road, () => rail.forEach(({x, y}) => context.lineTo(x, y)), 0.5),
+    stroke(INK.road, () => rail.forEach(({x, y}) => context.lineTo(x, y)), 0.75),
   );
   if (lamp) outline(INK.road, pad(lamp, 3 * weight));
-  outline(kind === 'none' ? INK.cleared : INK.accused, pad(vehicle, weight));
+  outline(kind === 'none' ? INK.chosen : INK.accused, pad(vehicle, weight));
 }
 
 /** A wide band that holds the vehicle and the lamp: most of a portrait picture is sky and bonnet. */

@@ -48,23 +48,26 @@ function areTwins(a, b) {
   return shareOf(shared, sec => overlap(boxAt(a, sec), boxAt(b, sec)) > SAME_VEHICLE_OVERLAP) > 0.8;
 }
 
-function vehicleOf({own, read}, range) {
+function vehicleOf({own, read}, numberless, range) {
+  const unread = numberless.filter(({vehicleId}) => own.some(({id}) => id === vehicleId));
   const plate = best(read, ({confidence}) => confidence ?? 0);
   const [tracks, plates] = [own, read].map(list => list.flatMap(track => within(track, range)));
   return {
     id: (plate ?? own[0]).id,
-    trackIds: [...read, ...own].map(({id}) => id),
+    trackIds: [...read, ...own, ...unread].map(({id}) => id),
     text: plate?.text,
     plate,
     plates,
+    unread,
     tracks,
     spans: mergeSpans([...tracks, ...plates].map(trackSpan)),
   };
 }
 
 /**
- * `{id, trackIds, text?, plate?, plates, tracks, spans}` for each vehicle in view during `range`,
- * those with a number first. `plate` is the surest of its `plates`, and `tracks` are its own.
+ * `{id, trackIds, text?, plate?, plates, unread, tracks, spans}` for each vehicle in view during
+ * `range`, those with a number first. `plate` is the surest of its `plates`, `unread` are those
+ * without a number, and `tracks` are its own.
  */
 export function listVehicles(scan, range = {}) {
   const all = scan.tracks.flatMap(track => within(track, {})).sort((a, b) => a.fromSec - b.fromSec);
@@ -79,7 +82,10 @@ export function listVehicles(scan, range = {}) {
     if (group) group.own.push(track);
     else groups.push({own: [track], read: []});
   }
-  return groups.map(group => vehicleOf(group, range)).filter(({spans}) => spans.length > 0);
+  const numberless = all.filter(({kind, text}) => kind === 'plate' && !text);
+  return groups
+    .map(group => vehicleOf(group, numberless, range))
+    .filter(({spans}) => spans.length > 0);
 }
 
 /** The vehicle's box, or failing that its plate's, or null while it is out of view. */

@@ -1,8 +1,7 @@
 import {normalisePlate} from '@kerbsight/engine/detection/plateGrammar.js';
-import {listVehicles} from '@kerbsight/engine/violations/vehicles.js';
 import {z} from 'zod';
 import {savePlateScan} from '../plateScans';
-import {ownsTrack, renameInRecords} from './recognition';
+import {findVehicle, renameInRecords} from './recognition';
 
 /** Wider than what the reader knows, since a user can type any country's plate. */
 export const plateSchema = z.object({
@@ -34,7 +33,7 @@ function withPlateText(scan, vehicle, text) {
 
 /** Corrects the number of the vehicle with `trackId` in all of a recording. Resolves to the scan. */
 export async function correctPlate(services, {recordingId, scan, trackId}, text) {
-  const vehicle = listVehicles(scan).find(each => ownsTrack(each, trackId));
+  const vehicle = findVehicle(scan, trackId);
   const corrected = withPlateText(scan, vehicle, text);
   await savePlateScan(services, recordingId, corrected);
   await renameInRecords(recordingId, vehicle, text);

@@ -1,12 +1,23 @@
 import {recognise} from '@kerbsight/engine/client/violations.js';
+import {isViolation} from '@kerbsight/engine/violations/judge/conclude.js';
+import {listVehicles} from '@kerbsight/engine/violations/vehicles.js';
 import {randomUUID} from 'expo-crypto';
 import {clips, detailsFolder, holdRecording, recordings, results} from '../libraryStore';
+import {loadPlateScan} from '../plateScans';
 import {withUse} from '../quotaStore';
 
-export const isViolation = result => result.kind !== 'none';
+export {isViolation};
+
+const UNSURE_REASONS = ['tooBrief', 'unclear', 'doubted'];
+
+/** A result's kind, or `unsure` where too little was seen to clear the vehicle. */
+export const verdictOf = ({kind, reason}) => (UNSURE_REASONS.includes(reason) ? 'unsure' : kind);
 
 /** Whether `trackId` is one of the vehicle's. A vehicle's own id can change when a plate is corrected. */
 export const ownsTrack = (vehicle, trackId) => vehicle.trackIds.includes(trackId);
+
+export const findVehicle = (scan, trackId) =>
+  listVehicles(scan).find(vehicle => ownsTrack(vehicle, trackId));
 
 /**
  * A clip's own results and those of its recording that fall inside it, newest first. That nothing
@@ -24,21 +35,23 @@ export function resultsOf(clip, all) {
 }
 
 /** Judges one vehicle for one use, and stores what was found. Resolves to the results. */
-export function recogniseVehicle({engine}, {clip, scan, vehicle}, options) {
+export function recogniseVehicle(services, {clip, scan, vehicle}, options) {
   const letGo = holdRecording(clip.recordingId);
   const work = async () => {
     const stillPrefix = `${detailsFolder(clip.recordingId)}/result-${randomUUID()}`;
     const {fileUri} = recordings.get(clip.recordingId);
     const [findings] = await recognise(
-      engine,
+      services.engine,
       fileUri,
       {scan, vehicles: [vehicle], stillPrefix},
       options,
     );
+    // Its number may have been corrected in the meantime.
+    const latest = findVehicle(await loadPlateScan(services, clip.recordingId), vehicle.id);
     const about = {
       clipId: clip.id,
       trackId: vehicle.id,
-      plateText: vehicle.text ?? '',
+      plateText: latest?.text ?? '',
       createdAt: new Date().toISOString(),
     };
     return Promise.all(
