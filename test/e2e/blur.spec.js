@@ -4,6 +4,7 @@ import {openEngine} from '../../dev/engine/driver.js';
 import {exportBlur, pickForBlur, reviewForBlur} from '../support/blurFlow.js';
 import {drivePhoto, driveVideo} from '../support/driveFiles.js';
 import {expect, test} from '../support/fixtures.js';
+import {holdCalls} from '../support/holdCalls.js';
 
 const LEAD_PLATE = 'KS24TRX';
 
@@ -61,6 +62,11 @@ test('a trimmed video comes out with plates and faces masked, for one use, and c
   await expect(phone.button(LEAD_PLATE)).toBeVisible();
   await phone.button('Find faces too').click();
   await expect(phone.button('Face').first()).toBeVisible({timeout: 120_000});
+  await test.step('the last frame shows its masks', async () => {
+    await phone.button('Play').click();
+    await expect(phone.text('0:02.0 / 0:02.0')).toBeVisible();
+    await expect(phone.button(`Mask: ${LEAD_PLATE}`)).toBeVisible();
+  });
   await phone.tab('Trim').click();
   const [start, end] = await Promise.all(
     ['Start', 'End'].map(name => page.getByRole('slider', {name, exact: true}).boundingBox()),
@@ -119,9 +125,12 @@ test('a box drawn by hand follows its object', async ({page, phone}) => {
   );
   const plate = page.getByRole('button', {name: /^Mask: [A-Z]+\d/}).first();
   const first = await plate.boundingBox();
+  const letFollow = await holdCalls(page, 'detector', 'followBox');
   await phone.button('Add box').click();
   await drag(page, {x: first.x - 6, y: first.y - 6}, first.width + 12, first.height + 12);
   await expect(phone.text('Following your box')).toBeVisible();
+  await expect(phone.button('Export')).toBeDisabled();
+  await letFollow();
   await expect(phone.button('Export')).toBeEnabled({timeout: 120_000});
 
   const timeline = await page.getByTestId('timeline').boundingBox();
@@ -192,12 +201,13 @@ test('a full disk, cancelling and a kill each spend no use and save nothing', as
   await expect(phone.text('The phone is out of space')).toBeVisible();
   await phone.set('device', {freeGb: 32});
 
-  // A disk that never answers holds the export open for as long as the test needs.
-  await page.evaluate(() => {
-    window.devServices.files.writeRange = () => new Promise(() => {});
-  });
+  const letWrite = await holdCalls(page, 'files', 'writeRange');
   await phone.button('Export').click();
   await phone.button('Cancel').click();
+  await letWrite();
+  await expect(phone.button('Export')).toBeVisible();
+
+  await holdCalls(page, 'files', 'writeRange');
   await phone.button('Export').click();
   await expect(page.getByRole('progressbar', {name: 'Exporting'})).toBeVisible();
   await phone.restart();

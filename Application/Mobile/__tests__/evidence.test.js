@@ -1,7 +1,9 @@
+import {listVehicles} from '@kerbsight/engine/violations/vehicles.js';
 import {addRecording, clips, recordings} from '../tools/libraryStore';
 import '../tools/translations';
-import {stillTimes} from '../tools/violations/evidence';
-import {captionLines, captionsOf} from '../tools/violations/evidenceText';
+import {prepareEvidence} from '../tools/violations/evidence';
+import {outlineOf, stillTimes} from '../tools/violations/evidenceOutline';
+import {captionLines, captionsOf, summaryOf} from '../tools/violations/evidenceText';
 import {boundsOf, partsOf, reelOf} from '../tools/violations/reel';
 import {saveViolationClip, trimAround} from '../tools/violations/violationClips';
 
@@ -80,5 +82,58 @@ test('stills show before, during and after, and stay inside the chosen part', ()
   const event = {sec: 10, fromSec: 7, toSec: 11};
   expect(stillTimes(event, {fromSec: 0, toSec: 20})).toEqual([6.5, 10, 11.5]);
   expect(stillTimes(event, {fromSec: 9, toSec: 20})).toEqual([9, 10, 11.5]);
+  expect(stillTimes(event, {fromSec: 9.9, toSec: 20})).toEqual([9.9, 10.7, 11.5]);
   expect(stillTimes(event, {fromSec: 20, toSec: 30})).toEqual([22, 25, 28]);
+});
+
+describe('a report on an event 2 s into a segment', () => {
+  // Its plate is whole from 1 s to 3 s, and then slides out of the picture.
+  const samples = [
+    [1, 570],
+    [3, 3],
+    [4, -60],
+  ].map(([sec, x]) => ({sec, box: {x, y: 400, w: 60, h: 15}}));
+  const scan = {
+    width: 1280,
+    height: 720,
+    tracks: [{id: 'p', kind: 'plate', text: 'AB123', samples}],
+  };
+  const outline = (fromSec, toSec) =>
+    outlineOf({
+      reel: reelOf(recordings.get('b')).map(segment => ({...segment, speedTrack: []})),
+      range: {fromSec, toSec},
+      subject: {kind: 'lane', sec: 2, fromSec: 1, toSec: 3, plateText: 'AB123'},
+      scan,
+      vehicle: listVehicles(scan)[0],
+    });
+
+  test('names the violation only if its files show it', () => {
+    expect(summaryOf(outline(-4, 6), [])).toMatch(/Observed: .*\nTime: 2030-01-02 08:03:02/);
+    expect(summaryOf(outline(10, 20), [])).toMatch(/AB123\nTime: 2030-01-02 08:03:15/);
+  });
+
+  test('takes its stills while the vehicle is in view', () => {
+    expect(outline(-4, 6).stills.map(({sec}) => sec)).toEqual([1, 2, 3]);
+  });
+
+  test('keeps its recordings from clean-up', async () => {
+    for (const id of ['a', 'b']) await recordings.update(id, {protected: false});
+    const files = {tempUri: name => name, freeBytes: async () => 1e9};
+    const engine = {run: async () => []};
+    await prepareEvidence({files, engine}, {outline: outline(-4, 6), maxBytes: 30e6});
+    expect(['a', 'b'].map(id => recordings.get(id).protected)).toEqual([true, true]);
+  });
+
+  test('takes its close-up from no other segment', () => {
+    expect(outline(-4, 6).closeUp).toMatchObject({role: 'plate', part: {recording: {id: 'b'}}});
+    expect(outline(-6, 0.1).closeUp).toBeUndefined();
+  });
+
+  test('takes the room of earlier exports, and is refused at once if that is not enough', async () => {
+    const files = {tempUri: name => name, freeBytes: async () => 0, remove: jest.fn()};
+    await expect(
+      prepareEvidence({files}, {outline: outline(-4, 6), maxBytes: 30e6}),
+    ).rejects.toMatchObject({code: 'diskFull'});
+    expect(files.remove).toHaveBeenCalledWith('exports');
+  });
 });

@@ -7,10 +7,12 @@ import ChooseSource from './Blur/ChooseSource';
 import Review from './Blur/Review';
 import useScan from './Blur/useScan';
 import Button from './Common/Button';
-import JobProgress from './Common/JobProgress';
+import JobState from './Common/JobState';
 import Screen from './Common/Screen';
 import StateView from './Common/StateView';
 import useQuotaGate from './Common/useQuotaGate';
+
+const nameOf = find => (find.length > 1 ? 'both' : find[0]);
 
 function choiceOfClip(clipId) {
   const {recordingId, startSec, endSec} = clips.get(clipId);
@@ -18,7 +20,7 @@ function choiceOfClip(clipId) {
   return {uri: recordings.get(recordingId).fileUri, recordingId, ...part};
 }
 
-function Chosen({choice, find, header, onLeave}) {
+function Chosen({choice, find, header, onLeave, onCancel}) {
   const {t} = useTranslation();
   const {job, scan, retry} = useScan(choice, find);
   if (scan) return <Review {...scan} find={find} kicker={header.title} onAnother={onLeave} />;
@@ -34,12 +36,13 @@ function Chosen({choice, find, header, onLeave}) {
           <Button variant="plain" title={t('common.retry')} onPress={retry} />
         </StateView>
       ) : (
-        <StateView
+        <JobState
           icon="magnifying-glass"
-          title={t(`blur.finding.${find.length > 1 ? 'both' : find[0]}`)}
-          text={t('blur.keepOpen')}>
-          <JobProgress label={t('blur.scanning')} job={job} onCancel={onLeave} />
-        </StateView>
+          title={t(`blur.finding.${nameOf(find)}`)}
+          label={t('blur.scanning')}
+          job={job}
+          onCancel={onCancel}
+        />
       )}
     </Screen>
   );
@@ -54,7 +57,7 @@ export default function Blur({navigation, route: {params}}) {
   const [choice, setChoice] = useState(null);
   const header = {
     kicker: t('blur.kicker'),
-    title: t(`blur.title.${find.length > 1 ? 'both' : find[0]}`),
+    title: t(`blur.title.${nameOf(find)}`),
   };
 
   useEffect(() => {
@@ -71,7 +74,9 @@ export default function Blur({navigation, route: {params}}) {
   }, [params.clipId, mayUse, navigation]);
 
   if (choice) {
-    return <Chosen choice={choice} find={find} header={header} onLeave={() => setChoice(null)} />;
+    const leave = () => setChoice(null);
+    const cancel = params.clipId ? () => navigation.goBack() : leave;
+    return <Chosen choice={choice} find={find} header={header} onLeave={leave} onCancel={cancel} />;
   }
   return (
     <Screen {...header} scroll={false}>

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {describeJobError} from '../tools/describeJobError';
 import {describeClip} from '../tools/library/describeClip';
 import {clips, recordings} from '../tools/libraryStore';
 import {useServices} from '../tools/ServicesContext';
@@ -9,7 +8,8 @@ import AppText from './Common/AppText';
 import Banner from './Common/Banner';
 import Button from './Common/Button';
 import IconButton from './Common/IconButton';
-import JobProgress from './Common/JobProgress';
+import JobFailure from './Common/JobFailure';
+import JobState from './Common/JobState';
 import Screen from './Common/Screen';
 import useJob from './Common/useJob';
 import useScanPause from './Common/useScanPause';
@@ -18,20 +18,21 @@ import Files from './Evidence/Files';
 import HandOver from './Evidence/HandOver';
 import useEvidencePlan from './Evidence/useEvidencePlan';
 
-function PrepareBar({job, onPrepare}) {
+function PrepareBar({error, disabled, onPrepare}) {
   const {t} = useTranslation();
-  if (job.running) return <JobProgress label={t('evidence.preparing')} job={job} />;
   return (
     <>
-      {job.error && (
-        <Banner
-          tone="danger"
-          text={
-            job.error.code === 'doesNotFit' ? t('evidence.doesNotFit') : describeJobError(job.error)
-          }
-        />
+      {error?.code === 'doesNotFit' ? (
+        <Banner tone="danger" text={t('evidence.doesNotFit')} />
+      ) : (
+        error && <JobFailure error={error} />
       )}
-      <Button icon="file-shield" title={t('evidence.prepare')} onPress={onPrepare} />
+      <Button
+        icon="file-shield"
+        title={t('evidence.prepare')}
+        disabled={disabled}
+        onPress={onPrepare}
+      />
     </>
   );
 }
@@ -44,26 +45,44 @@ export default function Evidence({route: {params}}) {
   const plan = useEvidencePlan(clip, recording, params.subject);
   const job = useJob();
   const [evidence, setEvidence] = useState();
+  const header = {kicker: describeClip(clip, recording).name, title: t('evidence.title')};
   useScanPause();
 
   async function prepare() {
     plan.trim.playback.pause();
-    setEvidence(await job.run(options => prepareEvidence(services, plan.request, options)));
+    const request = {outline: plan.outline, maxBytes: plan.megabytes * 1e6};
+    setEvidence(await job.run(options => prepareEvidence(services, request, options)));
+  }
+
+  if (job.running) {
+    return (
+      <Screen {...header}>
+        <JobState
+          icon="file-shield"
+          title={t('evidence.preparingTitle')}
+          label={t('evidence.preparing')}
+          job={job}
+        />
+      </Screen>
+    );
   }
 
   return (
     <Screen
       // Each step starts at its top.
       key={evidence ? 'files' : 'choices'}
-      kicker={describeClip(clip, recording).name}
-      title={t('evidence.title')}
+      {...header}
       actions={
         evidence && (
           <IconButton icon="sliders" label={t('evidence.change')} onPress={() => setEvidence()} />
         )
       }
       footer={
-        evidence ? <HandOver evidence={evidence} /> : <PrepareBar job={job} onPrepare={prepare} />
+        evidence ? (
+          <HandOver evidence={evidence} />
+        ) : (
+          <PrepareBar error={job.error} disabled={!plan.outline} onPrepare={prepare} />
+        )
       }>
       {!evidence && <Choices plan={plan} size={params.size} />}
       <Banner

@@ -47,7 +47,7 @@ export default function ViolationClip({navigation, route: {params}}) {
           />
         </>
       }>
-      <TrimPlayer trim={trim} size={params.size} />
+      <TrimPlayer trim={trim} subject={subject} size={params.size} />
       <Banner icon="lock" text={t('clip.trim.note')} />
       <AppText variant="caption">{t('clip.trim.statement')}</AppText>
     </Screen>

@@ -1,11 +1,12 @@
+import {clamp} from '@kerbsight/engine/geometry.js';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
-import {describeJobError} from '../../tools/describeJobError';
 import {notify} from '../../tools/notify';
 import AppText from '../Common/AppText';
 import Banner from '../Common/Banner';
 import Button from '../Common/Button';
+import JobFailure from '../Common/JobFailure';
 import JobProgress from '../Common/JobProgress';
 import SelectedTrack from './SelectedTrack';
 import TrackCard, {clearestSec} from './TrackCard';
@@ -14,10 +15,6 @@ function Adding({playback, review}) {
   const {t} = useTranslation();
   const {search, unsearched} = review;
   if (search.running) return <JobProgress label={t(`blur.finding.${unsearched}`)} job={search} />;
-  if (review.drawing) {
-    const cancel = {title: t('common.cancel'), onPress: () => review.setDrawing(false)};
-    return <Banner tone="accent" icon="hand-pointer" text={t('blur.drawHint')} action={cancel} />;
-  }
 
   async function findRest() {
     if ((await review.findRest())?.length === 0) notify(t(`blur.none.${unsearched}`), 'accent');
@@ -46,7 +43,7 @@ function Adding({playback, review}) {
           />
         )}
       </View>
-      {search.error && <Banner tone="danger" text={describeJobError(search.error)} />}
+      {search.error && <JobFailure error={search.error} />}
     </>
   );
 }
@@ -58,10 +55,8 @@ export default function BoxesPanel({source, playback, review}) {
   const searched = {plates: 'faces', faces: 'plates'}[unsearched] ?? 'both';
 
   function show(track) {
-    review.setDrawing(false);
     review.select(track === selected ? null : track.id);
-    playback.pause();
-    playback.seek(Math.min(source.range.toSec, Math.max(source.range.fromSec, clearestSec(track))));
+    playback.show(clamp(clearestSec(track), source.range.fromSec, source.range.toSec));
   }
 
   return (

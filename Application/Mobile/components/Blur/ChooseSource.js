@@ -10,12 +10,13 @@ import {useUsesLeft} from '../../tools/quotaStore';
 import {useServices} from '../../tools/ServicesContext';
 import AppText from '../Common/AppText';
 import Banner from '../Common/Banner';
+import Button from '../Common/Button';
 import ClipSummary from '../Common/ClipSummary';
 import Section from '../Common/Section';
-import StateView from '../Common/StateView';
 import SwitchRow from '../Common/SwitchRow';
 import Touchable from '../Common/Touchable';
 import useQuotaGate from '../Common/useQuotaGate';
+import MaskSample from './MaskSample';
 
 const ICONS = {plates: 'car-rear', faces: 'user-secret'};
 
@@ -72,12 +73,14 @@ export default function ChooseSource({find, onFindChange, onFile, onClip}) {
       ListHeaderComponent={
         <View style={styles.head}>
           <Section>
-            <StateView
-              icon={ICONS[main]}
-              title={t('blur.pickTitle')}
-              text={t('blur.pickText')}
-              action={{title: t('blur.pick'), icon: 'images', busy: picking, onPress: pick}}
-            />
+            <View style={styles.invitation}>
+              <MaskSample kind={main} />
+              <View style={styles.words}>
+                <AppText variant="heading">{t('blur.pickTitle')}</AppText>
+                <AppText variant="caption">{t('blur.pickText')}</AppText>
+              </View>
+              <Button icon="images" title={t('blur.pick')} busy={picking} onPress={pick} />
+            </View>
             <SwitchRow
               icon={ICONS[other]}
               title={t(`blur.also.${other}`)}
@@ -101,4 +104,6 @@ const styles = StyleSheet.create({
   list: {gap: space.sm, padding: space.lg, paddingTop: space.xs},
   clip: {...surface, flexDirection: 'row', padding: space.sm},
   head: {gap: space.lg},
+  invitation: {gap: space.lg, paddingVertical: space.lg},
+  words: {gap: space.xs},
 });

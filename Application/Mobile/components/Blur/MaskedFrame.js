@@ -3,11 +3,12 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {tones} from '../../constants/theme';
+import {reviewedSec, tracksAround} from '../../tools/blur/reviewedFrame';
 import FileImage from '../Common/FileImage';
 import {placeBox} from '../Common/Player/FittedPicture';
 import {usePlayhead} from '../Common/Player/usePlayback';
+import useStill from '../Common/Player/useStill';
 import MaskBox from './MaskBox';
-import useStill from './useStill';
 
 const PREVIEW_SIDE = 1920;
 
@@ -20,23 +21,18 @@ export default function MaskedFrame({source, playback, review, ...view}) {
   const {t} = useTranslation();
   const {tracks, selected, look} = review;
   const {playing} = playback;
-  const sec = usePlayhead(playback);
+  const sec = reviewedSec(usePlayhead(playback), source);
   const masks = useMemo(
     () =>
       tracks.map(track => ({track, mask: maskBoxAt(track, sec, source)})).filter(({mask}) => mask),
     [tracks, sec, source],
   );
-  const covered = useMemo(
-    () => masks.filter(({track}) => !track.keep && (playing || track !== selected)),
-    [masks, playing, selected],
-  );
-  const wanted = useMemo(
-    () =>
-      playing
-        ? null
-        : {sec, maxSide: PREVIEW_SIDE, tracks: covered.map(({track}) => track), ...look},
-    [playing, sec, covered, look],
-  );
+  const covered = masks.filter(({track}) => !track.keep && (playing || track !== selected));
+  const wanted = useMemo(() => {
+    if (playing) return null;
+    const masked = tracksAround(tracks, sec).filter(track => !track.keep && track !== selected);
+    return {sec, maxSide: PREVIEW_SIDE, tracks: masked, ...look};
+  }, [playing, sec, tracks, selected, look]);
   const preview = useStill(source.uri, wanted);
 
   return (

@@ -21,7 +21,7 @@ export default function PanelTabs({names, value, onChange}) {
             onPress={() => onChange(name)}
             style={styles.tab}>
             <Icon name={ICONS[name]} size={15} color={color} />
-            <AppText variant="label" color={color} maxFontSizeMultiplier={1.3}>
+            <AppText variant="label" color={color}>
               {t(`blur.panel.${name}`)}
             </AppText>
           </Touchable>

@@ -14,6 +14,7 @@ import Timeline from '../Common/Player/Timeline';
 import usePlayback from '../Common/Player/usePlayback';
 import VideoSurface from '../Common/Player/VideoSurface';
 import Screen from '../Common/Screen';
+import {CompactText} from '../Common/textSize';
 
 /** The exported file itself, to check and to share. */
 export default function Result({uri, isVideo, durationSec, kicker, onEdit, onAnother}) {
@@ -72,11 +73,13 @@ export default function Result({uri, isVideo, durationSec, kicker, onEdit, onAno
       <View style={styles.below}>
         {isVideo && <PlayerControls playback={playback} toSec={durationSec} />}
         {isVideo && <Timeline playback={playback} toSec={durationSec} />}
-        <Banner
-          tone="success"
-          title={t('blur.savedTo')}
-          text={vip ? t('blur.originalKept') : t('blur.originalKeptUses', {count: left})}
-        />
+        <CompactText>
+          <Banner
+            tone="success"
+            title={t('blur.savedTo')}
+            text={vip ? t('blur.originalKept') : t('blur.originalKeptUses', {count: left})}
+          />
+        </CompactText>
       </View>
     </Screen>
   );

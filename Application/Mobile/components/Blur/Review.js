@@ -3,34 +3,19 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {runBlurJob} from '../../tools/blur/blurJobs';
 import {KIND_OF} from '../../tools/blur/findMasks';
-import {describeJobError} from '../../tools/describeJobError';
 import {confirm} from '../../tools/dialogStore';
 import {useServices} from '../../tools/ServicesContext';
 import Banner from '../Common/Banner';
 import Button from '../Common/Button';
 import IconButton from '../Common/IconButton';
-import JobProgress from '../Common/JobProgress';
+import JobFailure from '../Common/JobFailure';
+import JobState from '../Common/JobState';
 import Screen from '../Common/Screen';
-import StateView from '../Common/StateView';
 import useJob from '../Common/useJob';
 import useQuotaGate from '../Common/useQuotaGate';
 import Editor from './Editor';
 import Result from './Result';
 import useReview from './useReview';
-
-function ExportFailure({error}) {
-  const {t} = useTranslation();
-  const {permissions} = useServices();
-  const settings = {title: t('common.permission.openSettings'), onPress: permissions.openSettings};
-  return (
-    <Banner
-      tone="danger"
-      title={t('blur.exportFailed')}
-      text={describeJobError(error)}
-      action={error.code === 'photosRefused' ? settings : undefined}
-    />
-  );
-}
 
 /** A scanned file, from review through export to the result. The edits outlive a failed export. */
 export default function Review({source, tracks, find, kicker, onAnother}) {
@@ -44,7 +29,7 @@ export default function Review({source, tracks, find, kicker, onAnother}) {
   const kind = KIND_OF[find[0]];
   const {fromSec, toSec} = review.trim;
 
-  usePreventRemove(!exportedUri && (review.canUndo || job.running), async ({data}) => {
+  usePreventRemove(!exportedUri && (review.isEdited || job.running), async ({data}) => {
     const question = {
       title: t('blur.leave.title'),
       text: t('blur.leave.text'),
@@ -83,12 +68,12 @@ export default function Review({source, tracks, find, kicker, onAnother}) {
   if (job.running) {
     return (
       <Screen kicker={kicker} title={t('blur.export')}>
-        <StateView
+        <JobState
           icon="wand-magic-sparkles"
           title={t('blur.exportingTitle')}
-          text={t('blur.keepOpen')}>
-          <JobProgress label={t('blur.exporting')} job={job} />
-        </StateView>
+          label={t('blur.exporting')}
+          job={job}
+        />
       </Screen>
     );
   }
@@ -128,7 +113,7 @@ export default function Review({source, tracks, find, kicker, onAnother}) {
                 action={{title: t('blur.mute'), onPress: () => review.setMute(true)}}
               />
             )}
-            {job.error && <ExportFailure error={job.error} />}
+            {job.error && <JobFailure title={t('blur.exportFailed')} error={job.error} />}
           </>
         }
       />

@@ -35,16 +35,15 @@ export default function SelectedTrack({
         <RangeField
           label={t('blur.boxRange')}
           value={track}
-          min={source.range.fromSec}
-          max={source.range.toSec}
-          onChange={(range, movedSec) => {
+          limits={source.range}
+          playback={playback}
+          onChange={range =>
             dispatch({
               type: 'replace',
               track: retimedTrack(track, range),
               gesture: `retime ${track.id}`,
-            });
-            playback.seek(movedSec);
-          }}
+            })
+          }
         />
       )}
     </>

@@ -1,45 +1,41 @@
-import {centre} from '@kerbsight/engine/geometry.js';
+import {centre, wholePicture} from '@kerbsight/engine/geometry.js';
 import {boxAt} from '@kerbsight/engine/tracking/trackBoxes.js';
 import {ReactNativeZoomableView} from '@openspacelabs/react-native-zoomable-view';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, space} from '../../constants/theme';
+import {reviewedSec} from '../../tools/blur/reviewedFrame';
+import FileImage from '../Common/FileImage';
 import IconButton from '../Common/IconButton';
+import {scaleToFit, useRoom} from '../Common/Player/FittedPicture';
 import VideoSurface from '../Common/Player/VideoSurface';
 import DrawLayer from './DrawLayer';
 import MaskedFrame from './MaskedFrame';
 
 const MAX_ZOOM = 8;
 const BUTTON_ZOOM = 3;
-// The picture's greatest share of the window's height; a video leaves room for its timeline.
-const HEIGHT_SHARE = {video: 0.34, photo: 0.48};
 
-/** The picture under review: zoomable, with its masks on top. */
-export default function Stage({source, playback, review, onDrawn}) {
+function ZoomablePicture({room, source, playback, review, onDrawn}) {
   const {t} = useTranslation();
-  const window = useWindowDimensions();
   const zoomable = useRef(null);
   const [zoom, setZoom] = useState(1);
   const [holding, setHolding] = useState(false);
-  const scale = Math.min(
-    window.width / source.width,
-    (window.height * HEIGHT_SHARE[source.type]) / source.height,
-  );
+  const scale = scaleToFit(source, room);
   const picture = {width: source.width * scale, height: source.height * scale};
   const zoomed = zoom > 1.05;
 
   function toggleZoom() {
-    const box = review.selected && boxAt(review.selected, playback.playhead.getState());
-    const {x, y} = box ? centre(box) : {x: source.width / 2, y: source.height / 2};
+    const sec = reviewedSec(playback.playhead.getState(), source);
+    const {x, y} = centre((review.selected && boxAt(review.selected, sec)) ?? wholePicture(source));
     zoomable.current.zoomTo(zoomed ? 1 : BUTTON_ZOOM, {
-      x: (window.width - picture.width) / 2 + x * scale,
-      y: y * scale,
+      x: (room.width - picture.width) / 2 + x * scale,
+      y: (room.height - picture.height) / 2 + y * scale,
     });
   }
 
   return (
-    <View style={[styles.stage, {height: picture.height}]}>
+    <>
       <ReactNativeZoomableView
         ref={zoomable}
         minZoom={1}
@@ -54,7 +50,11 @@ export default function Stage({source, playback, review, onDrawn}) {
         visualTouchFeedbackEnabled={false}
         onTransform={({zoomLevel}) => setZoom(zoomLevel)}>
         <View testID="picture" style={picture}>
-          {source.type === 'video' && <VideoSurface playback={playback} />}
+          {source.type === 'video' ? (
+            <VideoSurface playback={playback} />
+          ) : (
+            <FileImage uri={source.uri} draggable={false} style={StyleSheet.absoluteFill} />
+          )}
           <MaskedFrame
             source={source}
             playback={playback}
@@ -74,11 +74,24 @@ export default function Stage({source, playback, review, onDrawn}) {
         onPress={toggleZoom}
         style={styles.zoom}
       />
+    </>
+  );
+}
+
+/** The picture under review, in all the room that the tools leave. `children` lie over it. */
+export default function Stage({children, ...picture}) {
+  const [room, onLayout] = useRoom();
+  return (
+    <View style={styles.stage} onLayout={onLayout}>
+      <View style={StyleSheet.absoluteFill}>
+        {room && <ZoomablePicture room={room} {...picture} />}
+      </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {backgroundColor: colors.black, minHeight: 120, userSelect: 'none'},
+  stage: {backgroundColor: colors.black, flex: 1, minHeight: 120, userSelect: 'none'},
   zoom: {backgroundColor: colors.scrim, position: 'absolute', right: space.sm, top: space.sm},
 });

@@ -6,9 +6,9 @@ import {colors, radius, space, surface} from '../../constants/theme';
 import AppText from '../Common/AppText';
 import FileImage from '../Common/FileImage';
 import Icon from '../Common/Icon';
+import useStill from '../Common/Player/useStill';
 import Touchable from '../Common/Touchable';
 import {trackName} from './trackName';
-import useStill from './useStill';
 
 const CARD_WIDTH = 104;
 
@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
     ...surface,
     borderRadius: radius.md,
     borderWidth: 2,
+    minWidth: CARD_WIDTH,
     overflow: 'hidden',
-    width: CARD_WIDTH,
   },
   selected: {borderColor: colors.text},
   closeUp: {backgroundColor: colors.raised, height: 46},

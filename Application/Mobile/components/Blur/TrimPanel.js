@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {formatMoment} from '../../tools/format';
-import AppText from '../Common/AppText';
+import Filmstrip from '../Common/Player/Filmstrip';
 import RangeField from '../Common/Player/RangeField';
 import SwitchRow from '../Common/SwitchRow';
 
@@ -9,19 +8,13 @@ export default function TrimPanel({source, playback, review: {trim, setTrim, mut
   return (
     <>
       <RangeField
-        label={t('blur.trimRange')}
+        label={t('blur.trimLength', {seconds: (trim.toSec - trim.fromSec).toFixed(1)})}
         value={trim}
-        min={source.range.fromSec}
-        max={source.range.toSec}
-        onChange={(range, movedSec) => {
-          setTrim(range);
-          playback.pause();
-          playback.seek(movedSec);
-        }}
-      />
-      <AppText variant="caption" numeric>
-        {t('blur.trimLength', {length: formatMoment(trim.toSec - trim.fromSec)})}
-      </AppText>
+        limits={source.range}
+        playback={playback}
+        onChange={setTrim}>
+        <Filmstrip {...source.range} locate={sec => ({uri: source.uri, sec})} />
+      </RangeField>
       {source.hasAudio && (
         <SwitchRow icon="volume-xmark" title={t('blur.mute')} value={mute} onChange={setMute} />
       )}

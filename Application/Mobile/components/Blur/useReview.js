@@ -6,6 +6,8 @@ import {reviewReducer, startReview} from '../../tools/blur/reviewState';
 import {useServices} from '../../tools/ServicesContext';
 import useJob from '../Common/useJob';
 
+const DEFAULT_LOOK = {style: DEFAULT_STYLE, strength: DEFAULT_STRENGTH};
+
 /** Has the engine follow each hand-drawn box that waits for it, one at a time. */
 function useFollowing(source, tracks, dispatch) {
   const {detector} = useServices();
@@ -41,7 +43,7 @@ function useFollowing(source, tracks, dispatch) {
 export default function useReview(source, foundTracks, find) {
   const services = useServices();
   const [{tracks, past}, dispatch] = useReducer(reviewReducer, foundTracks, startReview);
-  const [look, setLook] = useState({style: DEFAULT_STYLE, strength: DEFAULT_STRENGTH});
+  const [look, setLook] = useState(DEFAULT_LOOK);
   const [trim, setTrim] = useState(source.range);
   const [mute, setMute] = useState(false);
   const [selectedId, select] = useState(null);
@@ -63,6 +65,7 @@ export default function useReview(source, foundTracks, find) {
     tracks,
     dispatch,
     canUndo: past.length > 0,
+    isEdited: past.length > 0 || look !== DEFAULT_LOOK || trim !== source.range,
     selected: tracks.find(({id}) => id === selectedId),
     select,
     drawing,

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatMoment} from '../../tools/format';
+import {verdictOf} from '../../tools/violations/recognition';
 import Banner from '../Common/Banner';
 import PlateDialog from './PlateDialog';
 import {vehicleName} from './vehicleName';
@@ -15,7 +16,7 @@ export default function ChosenVehicle({clip, vehicle: {text, spans}, result, onC
         title={vehicleName(text)}
         text={
           result
-            ? t(`clip.kind.${result.kind}`)
+            ? t(`clip.kind.${verdictOf(result)}`)
             : t('clip.vehicle.inView', {
                 from: formatMoment(spans[0].fromSec - clip.startSec),
                 to: formatMoment(spans.at(-1).toSec - clip.startSec),

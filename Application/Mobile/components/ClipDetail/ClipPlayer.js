@@ -6,6 +6,7 @@ import {colors, space, target} from '../../constants/theme';
 import {formatDuration} from '../../tools/format';
 import {isViolation} from '../../tools/violations/recognition';
 import Badge from '../Common/Badge';
+import Banner from '../Common/Banner';
 import FittedPicture from '../Common/Player/FittedPicture';
 import PlayerControls from '../Common/Player/PlayerControls';
 import Timeline from '../Common/Player/Timeline';
@@ -58,14 +59,20 @@ export default function ClipPlayer({clip, recording, playback, scan, vehicles}) 
           <Badge tone="danger" icon="flag" label={t('clip.flagged')} style={styles.flag} />
         )}
       </Stage>
-      <PlayerControls playback={playback} fps={STEPS_PER_SEC} {...range} />
-      <Timeline playback={playback} bars={bars} {...range} />
+      {playback.failed ? (
+        <Banner tone="warning" text={t('clip.unplayable')} />
+      ) : (
+        <>
+          <PlayerControls playback={playback} fps={STEPS_PER_SEC} {...range} />
+          <Timeline playback={playback} bars={bars} {...range} />
+        </>
+      )}
       {markers.length > 0 && (
         <View style={styles.markers}>
           {markers.map(({kind, sec}) => (
             <Touchable
               key={`${kind}${sec}`}
-              onPress={() => playback.seek(Math.min(sec, clip.endSec))}
+              onPress={() => playback.show(Math.min(sec, clip.endSec))}
               style={styles.marker}>
               <Badge
                 tone="warning"

@@ -48,7 +48,7 @@ export default function OpenClip({clip, recording}) {
   function replay(result) {
     vehicles.choose(result.trackId);
     scroller.toTop();
-    playback.seek(Math.max(clip.startSec, result.fromSec - REPLAY_LEAD_SEC));
+    playback.show(Math.max(clip.startSec, result.fromSec - REPLAY_LEAD_SEC));
     playback.play();
   }
 

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
-import {describeJobError} from '../../tools/describeJobError';
 import AppText from '../Common/AppText';
 import Banner from '../Common/Banner';
 import Card from '../Common/Card';
+import JobFailure from '../Common/JobFailure';
 import ProgressBar from '../Common/ProgressBar';
 import Spinner from '../Common/Spinner';
 import ChosenVehicle from './ChosenVehicle';
@@ -15,11 +15,10 @@ export default function Plates({clip, recording, playback, plateScan, vehicles})
   const {t} = useTranslation();
   if (plateScan.error) {
     return (
-      <Banner
-        tone="danger"
+      <JobFailure
         title={t('clip.plates.failed')}
-        text={describeJobError(plateScan.error)}
-        action={{title: t('common.retry'), onPress: plateScan.retry}}
+        error={plateScan.error}
+        onRetry={plateScan.retry}
       />
     );
   }
@@ -38,9 +37,8 @@ export default function Plates({clip, recording, playback, plateScan, vehicles})
   const read = vehicles.all.filter(({text}) => text);
   const show = vehicle => {
     vehicles.choose(vehicle.id);
-    playback.pause();
     // A player shows the frame before when it is sent to the very start of one.
-    playback.seek(vehicle.view.sec + 0.001);
+    playback.show(vehicle.view.sec + 0.001);
   };
   return (
     <View style={styles.plates}>

@@ -1,24 +1,26 @@
 import {canBeJudged} from '@kerbsight/engine/violations/vehicles.js';
 import {useTranslation} from 'react-i18next';
-import {describeJobError} from '../../tools/describeJobError';
 import {ask} from '../../tools/dialogStore';
 import {useIsVip} from '../../tools/entitlementStore';
 import {useUsesLeft} from '../../tools/quotaStore';
 import {useServices} from '../../tools/ServicesContext';
 import {isViolation, recogniseVehicle} from '../../tools/violations/recognition';
 import AppText from '../Common/AppText';
-import Banner from '../Common/Banner';
 import Button from '../Common/Button';
+import JobFailure from '../Common/JobFailure';
 import JobProgress from '../Common/JobProgress';
 import useJob from '../Common/useJob';
 import useQuotaGate from '../Common/useQuotaGate';
 
-function Cost() {
+/** What the button needs first, or else what it costs. */
+function Footnote({isChosen}) {
   const {t} = useTranslation();
-  const count = useUsesLeft();
-  return useIsVip() ? null : (
+  const left = useUsesLeft();
+  if (useIsVip() && isChosen) return null;
+  const cost = left > 0 ? 'cost' : 'noneLeft';
+  return (
     <AppText variant="caption" centred>
-      {t(count > 0 ? 'clip.recognise.cost' : 'clip.recognise.noneLeft', {left: count})}
+      {t(`clip.recognise.${isChosen ? cost : 'chooseFirst'}`, {left})}
     </AppText>
   );
 }
@@ -27,7 +29,7 @@ function Cost() {
 export default function RecogniseBar({
   clip,
   scan,
-  vehicles: {chosen, chosenResults},
+  vehicles: {all, chosen, chosenResults},
   onShow,
   onEvidence,
 }) {
@@ -36,21 +38,21 @@ export default function RecogniseBar({
   const mayUse = useQuotaGate();
   const job = useJob();
 
-  async function start() {
-    if (!canBeJudged(chosen, scan)) {
-      await ask({
-        title: t('clip.recognise.tooBrief'),
-        text: t('clip.recognise.tooBriefText'),
-        choices: [],
-        cancelTitle: t('common.close'),
-      });
-      return;
-    }
+  const sayTooBrief = () =>
+    ask({
+      title: t('clip.recognise.tooBrief'),
+      text: t('clip.recognise.tooBriefText'),
+      choices: [],
+      cancelTitle: t('common.close'),
+    });
+
+  async function recognise() {
     if (!(await mayUse())) return;
     const found = await job.run(options =>
       recogniseVehicle(services, {clip, scan, vehicle: chosen}, options),
     );
     if (found?.length > 0) onShow(found[0]);
+    else if (found) await sayTooBrief();
   }
 
   if (job.running) return <JobProgress label={t('clip.recognise.working')} job={job} />;
@@ -66,14 +68,14 @@ export default function RecogniseBar({
   }
   return (
     <>
-      {job.error && <Banner tone="danger" text={describeJobError(job.error)} />}
+      {job.error && <JobFailure error={job.error} />}
       <Button
         icon="wand-magic-sparkles"
         title={t('clip.recognise.action')}
         disabled={!chosen}
-        onPress={start}
+        onPress={() => (canBeJudged(chosen, scan) ? recognise() : sayTooBrief())}
       />
-      {chosen && <Cost />}
+      {all.length > 0 && <Footnote isChosen={Boolean(chosen)} />}
     </>
   );
 }

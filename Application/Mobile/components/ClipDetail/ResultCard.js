@@ -2,13 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, space, tones} from '../../constants/theme';
 import {formatMoment} from '../../tools/format';
-import {isViolation} from '../../tools/violations/recognition';
+import {isViolation, verdictOf} from '../../tools/violations/recognition';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
 import Button from '../Common/Button';
 import Card from '../Common/Card';
 import FileImage from '../Common/FileImage';
 import Icon from '../Common/Icon';
+import {CompactText} from '../Common/textSize';
 import Touchable from '../Common/Touchable';
 import {vehicleName} from './vehicleName';
 
@@ -17,15 +18,13 @@ const LOOKS = {
   redLight: {icon: 'traffic-light', tone: 'danger'},
   other: {icon: 'triangle-exclamation', tone: 'warning'},
   none: {icon: 'circle-check', tone: 'success'},
-};
-const UNSURE = {
-  reasons: ['tooBrief', 'unclear', 'doubted'],
-  look: {icon: 'circle-question', tone: 'neutral'},
+  unsure: {icon: 'circle-question', tone: 'neutral'},
 };
 
 export default function ResultCard({clip, result, onReplay, onSave, onEvidence, ...card}) {
   const {t} = useTranslation();
-  const {icon, tone} = UNSURE.reasons.includes(result.reason) ? UNSURE.look : LOOKS[result.kind];
+  const verdict = verdictOf(result);
+  const {icon, tone} = LOOKS[verdict];
   const moment = formatMoment(result.sec - clip.startSec);
   return (
     <Card role="article" {...card}>
@@ -35,7 +34,7 @@ export default function ResultCard({clip, result, onReplay, onSave, onEvidence, 
         </View>
         <View style={styles.words}>
           <AppText variant="heading" role="heading" aria-level={2}>
-            {t(`clip.kind.${result.kind}`)}
+            {t(`clip.kind.${verdict}`)}
           </AppText>
           <AppText variant="caption">{vehicleName(result.plateText)}</AppText>
         </View>
@@ -46,7 +45,9 @@ export default function ResultCard({clip, result, onReplay, onSave, onEvidence, 
       </View>
       <Touchable aria-label={t('clip.result.replay', {moment})} onPress={onReplay}>
         <FileImage uri={result.stillUri} contentFit="contain" style={styles.still} />
-        <Badge tone="accent" icon="play" label={moment} style={styles.moment} />
+        <CompactText>
+          <Badge tone="accent" icon="play" label={moment} style={styles.moment} />
+        </CompactText>
       </Touchable>
       <AppText>{t(`clip.reason.${result.reason}`)}</AppText>
       <AppText variant="caption">{t(`clip.guidance.${result.kind}`)}</AppText>

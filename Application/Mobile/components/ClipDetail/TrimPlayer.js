@@ -1,25 +1,39 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
+import {locate, partsOf, reelOf} from '../../tools/violations/reel';
+import Filmstrip from '../Common/Player/Filmstrip';
 import PlayerControls from '../Common/Player/PlayerControls';
 import RangeField from '../Common/Player/RangeField';
 import Stage from './Stage';
 
-/** The player and handles of a `useTrim`. */
-export default function TrimPlayer({trim: {range, limits, shown, playback, change}, size}) {
+/** The player and handles of a `useTrim`. A `subject` that was recognised is marked on the rail. */
+export default function TrimPlayer({trim, subject, size}) {
   const {t} = useTranslation();
+  const {recording, lengthSec, range, setRange, limits, playback} = trim;
+  const reel = useMemo(() => reelOf(recording), [recording]);
+
+  function frameAt(reelSec) {
+    const {part, sec} = locate(partsOf(reel, limits), reelSec);
+    return {uri: part.recording.fileUri, sec};
+  }
+
   return (
     <View style={styles.player}>
       <Stage playback={playback} size={size} />
-      <PlayerControls playback={playback} {...shown} />
+      <PlayerControls playback={playback} toSec={lengthSec} />
       <RangeField
         label={t('clip.trim.length', {seconds: (range.toSec - range.fromSec).toFixed(1)})}
         value={range}
-        min={limits.fromSec}
-        max={limits.toSec}
+        limits={limits}
+        marked={subject.kind && subject}
+        originSec={0}
         shortestSec={1}
-        onChange={change}
-      />
+        playback={playback}
+        onChange={setRange}>
+        <Filmstrip {...limits} locate={frameAt} />
+      </RangeField>
     </View>
   );
 }

@@ -35,6 +35,14 @@ export default function VehicleOutlines({playback, vehicles, size, scale}) {
 }
 
 const styles = StyleSheet.create({
-  outline: {borderColor: colors.text, borderRadius: 4, borderWidth: 1, opacity: 0.55},
-  chosen: {borderColor: colors.accent, borderWidth: 3, opacity: 1},
+  // The dark edge keeps it visible on a white van.
+  outline: {
+    borderColor: colors.text,
+    borderRadius: 4,
+    borderWidth: 1,
+    outlineColor: colors.scrim,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  chosen: {borderColor: colors.accent, borderWidth: 3},
 });

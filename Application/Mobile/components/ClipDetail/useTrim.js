@@ -3,16 +3,11 @@ import {useState} from 'react';
 import {clips} from '../../tools/libraryStore';
 import usePlayback from '../Common/Player/usePlayback';
 
-/** A range being trimmed, and a player for the part of it that lies in `recording`. */
+/** A range of a recording's reel being trimmed, and a player for the part in `recording` itself. */
 export default function useTrim(recording, {preset, limits}) {
   const [range, setRange] = useState(preset);
-  const playable = sec => clamp(sec, 0, clips.get(recording.id).endSec);
-  const shown = {fromSec: playable(range.fromSec), toSec: playable(range.toSec)};
-  const playback = usePlayback(recording.fileUri, shown);
-  function change(next, movedSec) {
-    setRange(next);
-    playback.pause();
-    playback.seek(playable(movedSec));
-  }
-  return {range, limits, shown, playback, change};
+  const lengthSec = clips.get(recording.id).endSec;
+  const [fromSec, toSec] = [range.fromSec, range.toSec].map(sec => clamp(sec, 0, lengthSec));
+  const playback = usePlayback(recording.fileUri, {fromSec, toSec, lengthSec});
+  return {recording, lengthSec, range, setRange, limits, playback};
 }

@@ -28,7 +28,9 @@ export default function useVehicles(clip, {scan, setScan}) {
     choose,
     results: clipResults,
     chosenResults: clipResults.filter(result => chosen && ownsTrack(chosen, result.trackId)),
-    correct: async text =>
-      setScan(await correctPlate(services, {recordingId, scan, trackId}, text)),
+    async correct(text) {
+      setScan(await correctPlate(services, {recordingId, scan, trackId}, text));
+      if (!text) choose(undefined);
+    },
   };
 }

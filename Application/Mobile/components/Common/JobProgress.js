@@ -18,7 +18,12 @@ export default function JobProgress({label, job, onCancel = job.cancel}) {
             ? t('common.estimating')
             : t('common.timeLeft', {time: formatDuration(Math.ceil(job.secondsLeft))})}
         </AppText>
-        <Button variant="plain" title={t('common.cancel')} onPress={onCancel} />
+        <Button
+          variant="plain"
+          title={t('common.cancel')}
+          onPress={onCancel}
+          style={styles.cancel}
+        />
       </View>
     </View>
   );
@@ -28,4 +33,5 @@ const styles = StyleSheet.create({
   progress: {alignSelf: 'stretch', gap: space.xs},
   foot: {alignItems: 'center', flexDirection: 'row'},
   time: {flex: 1},
+  cancel: {marginRight: -space.sm},
 });

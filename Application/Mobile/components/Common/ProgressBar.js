@@ -3,7 +3,7 @@ import {colors, radius, space} from '../../constants/theme';
 import AppText from './AppText';
 
 /** A thin bar with its label and percentage. `fraction` runs from 0 to 1. */
-export default function ProgressBar({label, fraction, color = colors.accent}) {
+export default function ProgressBar({label, fraction}) {
   const percent = Math.floor(100 * Math.min(1, Math.max(0, fraction)));
   return (
     <View
@@ -23,7 +23,7 @@ export default function ProgressBar({label, fraction, color = colors.accent}) {
         </AppText>
       </View>
       <View style={styles.rail}>
-        <View style={[styles.fill, {backgroundColor: color, width: `${percent}%`}]} />
+        <View style={[styles.fill, {width: `${percent}%`}]} />
       </View>
     </View>
   );
@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
   head: {flexDirection: 'row', gap: space.sm},
   label: {flex: 1},
   rail: {backgroundColor: colors.border, borderRadius: radius.pill, height: 4, overflow: 'hidden'},
-  fill: {height: '100%'},
+  fill: {backgroundColor: colors.accent, height: '100%'},
 });

@@ -3,21 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {colors, target} from '../../constants/theme';
 import AppText from './AppText';
 
-export default function SliderField({
-  label,
-  value,
-  valueText = value,
-  min,
-  max,
-  step = 1,
-  onChange,
-}) {
+export default function SliderField({label, value, min, max, onChange}) {
   return (
     <View>
       <View style={styles.head}>
         <AppText variant="label">{label}</AppText>
         <AppText variant="label" color={colors.secondary} numeric>
-          {valueText}
+          {value}
         </AppText>
       </View>
       <Slider
@@ -27,7 +19,7 @@ export default function SliderField({
         aria-valuenow={value}
         minimumValue={min}
         maximumValue={max}
-        step={step}
+        step={1}
         value={value}
         onValueChange={onChange}
         tapToSeek

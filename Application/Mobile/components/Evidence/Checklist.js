@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 import {useTranslation} from 'react-i18next';
 import {colors} from '../../constants/theme';
 import {formatAge} from '../../tools/format';
+import {recordedAt} from '../../tools/library/trips';
+import {factsAt} from '../../tools/violations/evidenceText';
 import {PORTAL} from '../../tools/violations/violationClips';
 import {vehicleName} from '../ClipDetail/vehicleName';
 import Row from '../Common/Row';
@@ -12,24 +14,39 @@ const mark = isMet =>
     ? {icon: 'circle-check', iconColor: colors.success}
     : {icon: 'triangle-exclamation', iconColor: colors.warning};
 
-function ageName(recordedAt) {
-  const days = dayjs().diff(recordedAt, 'day', true);
+function ageName(at) {
+  const days = dayjs().diff(at, 'day', true);
   if (days < PORTAL.strictestDays) return 'fresh';
   return days < PORTAL.longestDays ? 'ageing' : 'old';
 }
 
+function plateState({plateText, closeUp}) {
+  if (!plateText) return 'noPlateText';
+  return {plate: 'plateText', vehicle: 'plateUnseenText'}[closeUp?.role] ?? 'vehicleUnseenText';
+}
+
 /** How the chosen part stands against what portals commonly ask for. */
-export default function Checklist({range, recordedAt, place, plateText, segmentCount}) {
+export default function Checklist({outline, subject}) {
   const {t} = useTranslation();
-  const seconds = Math.round(10 * (range.toSec - range.fromSec)) / 10;
+  const {parts, moment, plateText} = outline;
+  const at = recordedAt(moment.part.recording, moment.sec);
+  const {place} = factsAt(moment.part, moment.sec);
+  const seconds = Math.round(10 * outline.lengthSec) / 10;
   const fits = seconds >= PORTAL.shortestSec && seconds <= PORTAL.longestSec;
   return (
     <Section title={t('evidence.check.title')}>
-      {recordedAt ? (
+      {subject.kind && !outline.kind && (
         <Row
-          {...mark(ageName(recordedAt) === 'fresh')}
-          title={t('evidence.check.age', {age: formatAge(recordedAt)})}
-          subtitle={t(`evidence.check.${ageName(recordedAt)}`)}
+          {...mark(false)}
+          title={t('evidence.check.eventCut')}
+          subtitle={t('evidence.check.eventCutText')}
+        />
+      )}
+      {at ? (
+        <Row
+          {...mark(ageName(at) === 'fresh')}
+          title={t('evidence.check.age', {age: formatAge(at)})}
+          subtitle={t(`evidence.check.${ageName(at)}`)}
         />
       ) : (
         <Row
@@ -38,7 +55,7 @@ export default function Checklist({range, recordedAt, place, plateText, segmentC
           subtitle={t('evidence.check.importedText')}
         />
       )}
-      {recordedAt && (
+      {at && (
         <Row
           {...mark(place)}
           title={place ?? t('evidence.check.noPlace')}
@@ -47,16 +64,16 @@ export default function Checklist({range, recordedAt, place, plateText, segmentC
       )}
       <Row
         {...mark(fits)}
-        title={t(segmentCount > 1 ? 'evidence.check.joined' : 'evidence.check.length', {
+        title={t(parts.length > 1 ? 'evidence.check.joined' : 'evidence.check.length', {
           seconds,
-          segments: segmentCount,
+          segments: parts.length,
         })}
         subtitle={t('evidence.check.lengthText')}
       />
       <Row
-        {...mark(plateText)}
+        {...mark(plateState(outline) === 'plateText')}
         title={plateText ? vehicleName(plateText) : t('evidence.check.noPlate')}
-        subtitle={t(plateText ? 'evidence.check.plateText' : 'evidence.check.noPlateText')}
+        subtitle={t(`evidence.check.${plateState(outline)}`)}
       />
     </Section>
   );

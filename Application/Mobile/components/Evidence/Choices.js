@@ -11,14 +11,17 @@ export default function Choices({plan, size}) {
   const {t} = useTranslation();
   return (
     <>
-      <TrimPlayer trim={plan.trim} size={size} />
+      <TrimPlayer trim={plan.trim} subject={plan.subject} size={size} />
       <Section>
-        {plan.plateChoices.length > 0 && (
+        {plan.vehicleChoices.length > 0 && (
           <ChoiceRow
             title={t('evidence.vehicle')}
-            options={plan.plateChoices.map(({id, text}) => ({value: id, label: vehicleName(text)}))}
-            value={plan.request.subject.trackId}
-            onChange={plan.pickPlate}
+            options={plan.vehicleChoices.map(({id, text}) => ({
+              value: id,
+              label: vehicleName(text),
+            }))}
+            value={plan.vehicle?.id}
+            onChange={plan.pickVehicle}
           />
         )}
         <ChoiceRow
@@ -29,7 +32,7 @@ export default function Choices({plan, size}) {
           onChange={plan.setMegabytes}
         />
       </Section>
-      <Checklist {...plan.checks} />
+      {plan.outline && <Checklist outline={plan.outline} subject={plan.subject} />}
     </>
   );
 }

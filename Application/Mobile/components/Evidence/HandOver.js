@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
-import {describeJobError} from '../../tools/describeJobError';
 import {notify} from '../../tools/notify';
 import {useServices} from '../../tools/ServicesContext';
 import {saveAllToPhotos, shareAll} from '../../tools/violations/evidence';
-import Banner from '../Common/Banner';
 import Button from '../Common/Button';
+import JobFailure from '../Common/JobFailure';
 import useAction from '../Common/useAction';
 
 export default function HandOver({evidence}) {
@@ -19,7 +18,7 @@ export default function HandOver({evidence}) {
   };
   return (
     <>
-      {failure && <Banner tone="danger" text={describeJobError(failure.error)} />}
+      {failure && <JobFailure error={failure.error} />}
       <View style={styles.buttons}>
         <Button
           variant="secondary"

@@ -1,11 +1,10 @@
 import {listVehicles} from '@kerbsight/engine/violations/vehicles.js';
-import {useEffect, useMemo, useState} from 'react';
-import {loadSpeedTrack} from '../../tools/library/speedTrack';
-import {recordedAt} from '../../tools/library/trips';
+import {useEffect, useState} from 'react';
 import {loadPlateScan} from '../../tools/plateScans';
 import {useServices} from '../../tools/ServicesContext';
-import {factsAt} from '../../tools/violations/evidenceText';
-import {boundsOf, partsOf, reelOf} from '../../tools/violations/reel';
+import {outlineOf} from '../../tools/violations/evidenceOutline';
+import {ownsTrack} from '../../tools/violations/recognition';
+import {boundsOf, loadTracksOf, reelOf} from '../../tools/violations/reel';
 import {PORTAL, trimAround} from '../../tools/violations/violationClips';
 import useTrim from '../ClipDetail/useTrim';
 
@@ -15,42 +14,41 @@ function firstTrim(clip, subject, reel) {
   return {...trimAround(preset, boundsOf(reel)), preset};
 }
 
-/** The user's choices before the files are made, and what follows from them. */
-export default function useEvidencePlan(clip, recording, event) {
+/** The stored `{scan, vehicles, reel}` behind a report, or null until they are read. */
+function useDetails({id, plateCount}, segments) {
   const services = useServices();
+  const [details, setDetails] = useState(null);
+  useEffect(() => {
+    Promise.all([loadPlateScan(services, id), loadTracksOf(services, segments)]).then(
+      ([scan, reel]) => setDetails({scan, reel, vehicles: scan ? listVehicles(scan) : []}),
+    );
+  }, [services, id, segments, plateCount]);
+  return details;
+}
+
+/** The user's choices before the files are made, and the `outline` that follows from them. */
+export default function useEvidencePlan(clip, recording, event) {
   const [reel] = useState(() => reelOf(recording));
   const trim = useTrim(recording, firstTrim(clip, event, reel));
   const [megabytes, setMegabytes] = useState(PORTAL.megabytes);
-  const [pickedId, pickPlate] = useState();
-  const [[scan, speedTrack], setDetails] = useState([null, []]);
-  useEffect(() => {
-    Promise.all([
-      loadPlateScan(services, recording.id),
-      loadSpeedTrack(services, recording.id),
-    ]).then(setDetails);
-  }, [services, recording.id, recording.plateCount]);
+  const [trackId, pickVehicle] = useState(event.trackId);
+  const details = useDetails(recording, reel);
 
   const {range} = trim;
-  const vehicles = useMemo(() => (scan && !event.trackId ? listVehicles(scan) : []), [scan, event]);
-  const plateChoices = vehicles.filter(({plates}) =>
-    plates.some(({fromSec, toSec}) => fromSec < range.toSec && toSec > range.fromSec),
-  );
-  const picked = plateChoices.find(({id}) => id === pickedId);
-  const subject = picked ? {...event, trackId: picked.id, plateText: picked.text} : event;
+  const vehicles = details?.vehicles ?? [];
+  const vehicle = vehicles.find(each => ownsTrack(each, trackId));
+  const subject = {...event, plateText: vehicle?.text ?? event.plateText};
+  const isInRange = ({fromSec, toSec}) => fromSec < range.toSec && toSec > range.fromSec;
+  const isChoice = each => !event.trackId && (each === vehicle || each.plates.some(isInRange));
 
   return {
     trim,
     megabytes,
     setMegabytes,
-    plateChoices,
-    pickPlate,
-    request: {recordingId: recording.id, subject, range, maxBytes: megabytes * 1e6},
-    checks: {
-      range,
-      recordedAt: recordedAt(recording, subject.sec),
-      place: factsAt({recording, speedTrack}, subject.sec).place,
-      plateText: subject.plateText,
-      segmentCount: partsOf(reel, range).length,
-    },
+    subject,
+    vehicle,
+    vehicleChoices: vehicles.filter(isChoice),
+    pickVehicle,
+    outline: details && outlineOf({...details, range, subject, vehicle}),
   };
 }

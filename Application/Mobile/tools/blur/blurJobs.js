@@ -1,13 +1,11 @@
 import dayjs from 'dayjs';
 import {randomUUID} from 'expo-crypto';
 import {codedError} from '../codedError';
-import {newExportFolder, removeExports} from '../exportFolder';
+import {ensureExportRoom, newExportFolder} from '../exportFolder';
 import {withUse} from '../quotaStore';
 import {createRecordTable} from '../recordTable';
 
 const KEPT_JOBS = 50;
-// The copy is written once by the engine and once more by the photo library.
-const COPIES = 2;
 
 /** {id, sourceUri, mode, status, outputUri, strength, createdAt} */
 export const blurJobs = createRecordTable(
@@ -27,9 +25,7 @@ export async function settleBlurJobs() {
 
 async function checkRoom({files}, source, {fromSec = 0, toSec = source.durationSec}) {
   const share = source.type === 'video' ? (toSec - fromSec) / source.durationSec : 1;
-  const neededBytes = COPIES * share * (await files.size(source.uri));
-  if ((await files.freeBytes()) < neededBytes) await removeExports(files);
-  if ((await files.freeBytes()) < neededBytes) throw codedError('diskFull');
+  await ensureExportRoom(files, share * (await files.size(source.uri)));
 }
 
 /** Gives the function that stores a job's next state. A record that a full disk refuses fails no job. */

@@ -1,98 +1,57 @@
 import {exportEvidence} from '@kerbsight/engine/client/evidence.js';
-import {clamp} from '@kerbsight/engine/geometry.js';
-import {listVehicles} from '@kerbsight/engine/violations/vehicles.js';
+import {sum} from '@kerbsight/engine/violations/numbers.js';
 import dayjs from 'dayjs';
 import {codedError} from '../codedError';
-import {newExportFolder} from '../exportFolder';
-import {loadSpeedTrack} from '../library/speedTrack';
+import {ensureExportRoom, newExportFolder} from '../exportFolder';
 import {recordedAt} from '../library/trips';
-import {holdRecording, recordings} from '../libraryStore';
-import {loadPlateScan} from '../plateScans';
-import {bestView, cropAround} from './closeUp';
+import {clips, holdRecording, recordings} from '../libraryStore';
 import {captionLines, captionsOf, summaryOf} from './evidenceText';
-import {ownsTrack} from './recognition';
-import {partsOf, reelOf} from './reel';
 
-const STILL_LEAD_SEC = 0.5;
-const MIN_STILL_GAP_SEC = 1.5;
-const CLOSE_UP = {plate: {aspect: 16 / 9, margin: 2.2}, vehicle: {aspect: 16 / 9, margin: 1.2}};
+// An iPhone's MOV may have become an MP4 since the outline was made.
+const uriOf = part => recordings.get(part.recording.id).fileUri;
 
-/** Before, at and after the event; spread over the range if the event was trimmed away. */
-export function stillTimes({sec, fromSec, toSec}, range) {
-  if (sec <= range.fromSec || sec >= range.toSec) {
-    return [0.2, 0.5, 0.8].map(share => range.fromSec + share * (range.toSec - range.fromSec));
-  }
-  return [
-    Math.min(fromSec - STILL_LEAD_SEC, sec - MIN_STILL_GAP_SEC),
-    sec,
-    Math.max(toSec + STILL_LEAD_SEC, sec + MIN_STILL_GAP_SEC),
-  ].map(each => clamp(each, range.fromSec, range.toSec));
-}
+const bytesOf = ({recording, fromSec, toSec}) =>
+  (recording.sizeBytes * (toSec - fromSec)) / clips.get(recording.id).endSec;
 
-/** The `{part, sec}` that a second of the reel falls on. */
-function locate(parts, reelSec) {
-  const part = parts.findLast(({startSec}) => startSec <= reelSec) ?? parts[0];
-  return {part, sec: clamp(reelSec - part.startSec, part.fromSec, part.toSec)};
-}
-
-async function findCloseUp(services, recordingId, {trackId}, range) {
-  const scan = trackId && (await loadPlateScan(services, recordingId));
-  const vehicle = scan && listVehicles(scan).find(each => ownsTrack(each, trackId));
-  const view = vehicle && bestView(scan, vehicle, range);
-  if (!view) return [];
-  const role = view.isPlate ? 'plate' : 'vehicle';
-  return [{role, name: role, reelSec: view.sec, crop: cropAround(view.box, CLOSE_UP[role])}];
-}
-
-async function writeFiles(services, {recordingId, subject, range, maxBytes}, parts, options) {
-  const times = stillTimes(subject, range);
+function orderOf({parts, stills, closeUp}) {
   const views = [
-    ...times.map((reelSec, index) => ({role: 'still', name: `still-${index + 1}`, reelSec})),
-    ...(await findCloseUp(services, recordingId, subject, range)),
+    ...stills.map((still, index) => ({...still, role: 'still', name: `still-${index + 1}`})),
+    ...(closeUp ? [{...closeUp, name: closeUp.role}] : []),
   ];
-  const stills = views.map(({reelSec, ...view}) => {
-    const {part, sec} = locate(parts, reelSec);
-    return {...view, uri: part.recording.fileUri, sec, lines: captionLines(part, sec)};
-  });
-  const cuts = parts.map(part => ({
-    uri: part.recording.fileUri,
-    fromSec: part.fromSec,
-    toSec: part.toSec,
-    captions: captionsOf(part),
-  }));
-
-  const moment = locate(parts, times[1]);
-  const at = recordedAt(moment.part.recording, moment.sec);
-  const folder = newExportFolder(services.files);
-  const prefix = `${folder}/kerbsight-${at ? dayjs(at).format('YYYYMMDD-HHmmss') : 'evidence'}`;
-  try {
-    const files = await exportEvidence(
-      services.engine,
-      {parts: cuts, stills, maxBytes, prefix},
-      options,
-    );
-    return {files, prefix, summary: summaryOf({parts, moment, subject, files})};
-  } catch (error) {
-    await services.files.remove(folder);
-    throw error;
-  }
+  return {
+    parts: parts.map(part => ({
+      uri: uriOf(part),
+      fromSec: part.fromSec,
+      toSec: part.toSec,
+      captions: captionsOf(part),
+    })),
+    stills: views.map(({part, ...view}) => ({
+      ...view,
+      uri: uriOf(part),
+      lines: captionLines(part, view.sec),
+    })),
+  };
 }
 
 /**
- * Writes the files of a report for a `range` of a recording's reel, at no use. `subject` is the
- * event: `{sec, fromSec, toSec, kind?, plateText?, trackId?}`. Resolves to `{files, summary, prefix}`.
+ * Writes the files of an `outlineOf`, at no use, and protects their recordings, which an authority
+ * may ask for. Resolves to `{files, summary, prefix, maxBytes}`.
  */
-export async function prepareEvidence(services, request, options) {
-  const segments = partsOf(reelOf(recordings.get(request.recordingId)), request.range);
-  const holds = segments.map(({recording}) => holdRecording(recording.id));
+export async function prepareEvidence(services, {outline, maxBytes}, options) {
+  const {parts, moment} = outline;
+  const at = recordedAt(moment.part.recording, moment.sec);
+  const folder = newExportFolder(services.files);
+  const prefix = `${folder}/kerbsight-${at ? dayjs(at).format('YYYYMMDD-HHmmss') : 'evidence'}`;
+  const holds = parts.map(({recording}) => holdRecording(recording.id));
   try {
-    const parts = await Promise.all(
-      segments.map(async part => ({
-        ...part,
-        speedTrack: await loadSpeedTrack(services, part.recording.id),
-      })),
-    );
-    return await writeFiles(services, request, parts, options);
+    await ensureExportRoom(services.files, sum(parts.map(bytesOf)));
+    const order = {...orderOf(outline), maxBytes, prefix};
+    const files = await exportEvidence(services.engine, order, options);
+    for (const {recording} of parts) await recordings.update(recording.id, {protected: true});
+    return {files, prefix, maxBytes, summary: summaryOf(outline, files)};
+  } catch (error) {
+    await services.files.remove(folder);
+    throw error;
   } finally {
     holds.forEach(letGo => letGo());
   }

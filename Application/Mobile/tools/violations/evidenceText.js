@@ -50,18 +50,14 @@ function joinNotes(parts) {
   });
 }
 
-/** The text to paste into a report. `moment` is the event's `{part, sec}`. */
-export function summaryOf({parts, moment, subject, files}) {
+/** The text to paste into a report, from an `outlineOf` and its files. */
+export function summaryOf({parts, lengthSec, moment, plateText, kind}, files) {
   const {time, speed, place} = factsAt(moment.part, moment.sec);
   const unknown = t(time ? 'evidence.summary.noFix' : 'evidence.summary.imported');
   const line = (name, value) => value && t(`evidence.summary.${name}`, {value});
-  const lengthSec = parts.reduce((total, {fromSec, toSec}) => total + toSec - fromSec, 0);
   const facts = [
-    line(
-      'plate',
-      subject.plateText ? displayPlate(subject.plateText) : t('evidence.summary.unread'),
-    ),
-    subject.kind && line('observed', t(`clip.kind.${subject.kind}`)),
+    line('plate', plateText ? displayPlate(plateText) : t('evidence.summary.unread')),
+    kind && line('observed', t(`clip.kind.${kind}`)),
     line('time', time ?? unknown),
     line('place', place ? `${place} (WGS-84)` : unknown),
     line('speed', speed),

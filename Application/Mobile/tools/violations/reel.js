@@ -1,5 +1,7 @@
 // A recording with the segments that run into and on from it, on that recording's timeline:
 // the previous segment lies before 0.
+import {clamp} from '@kerbsight/engine/geometry.js';
+import {loadSpeedTrack} from '../library/speedTrack';
 import {neighboursOf} from '../library/trips';
 import {clips} from '../libraryStore';
 
@@ -19,15 +21,30 @@ export function reelOf(recording) {
   ].filter(Boolean);
 }
 
+/** The reel with each segment's `speedTrack`. */
+export const loadTracksOf = (services, reel) =>
+  Promise.all(
+    reel.map(async segment => ({
+      ...segment,
+      speedTrack: await loadSpeedTrack(services, segment.recording.id),
+    })),
+  );
+
 export const boundsOf = reel => ({fromSec: reel[0].startSec, toSec: reel.at(-1).endSec});
 
-/** The `{recording, startSec, fromSec, toSec}` of each segment in a range, in its own seconds. */
+/** Each segment in a range, with its `fromSec` and `toSec` in its own seconds. */
 export const partsOf = (reel, range) =>
   reel
-    .map(({recording, startSec, endSec}) => ({
-      recording,
+    .map(({startSec, endSec, ...segment}) => ({
+      ...segment,
       startSec,
       fromSec: Math.max(range.fromSec, startSec) - startSec,
       toSec: Math.min(range.toSec, endSec) - startSec,
     }))
-    .filter(({fromSec, toSec}) => toSec - fromSec >= MIN_PART_SEC);
+    .filter(({fromSec, toSec}) => reel.length === 1 || toSec - fromSec >= MIN_PART_SEC);
+
+/** The `{part, sec}` that a second of the reel falls on. */
+export function locate(parts, reelSec) {
+  const part = parts.findLast(({startSec}) => startSec <= reelSec) ?? parts[0];
+  return {part, sec: clamp(reelSec - part.startSec, part.fromSec, part.toSec)};
+}

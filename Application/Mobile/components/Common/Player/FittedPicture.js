@@ -1,17 +1,25 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+/** A view's size and the `onLayout` that measures it. A hidden screen keeps its last size. */
+export function useRoom() {
+  const [room, setRoom] = useState(null);
+  return [room, ({nativeEvent: {layout}}) => layout.width > 0 && setRoom(layout)];
+}
+
+/** The dp per pixel at which a picture just fits. */
+export const scaleToFit = (size, room) =>
+  Math.min(room.width / size.width, room.height / size.height);
+
 /**
  * Fills its parent and centres the largest box of the picture's shape in it. `children` is a
  * function of the scale, in dp per pixel of the picture.
  */
 export default function FittedPicture({size, children}) {
-  const [room, setRoom] = useState(null);
-  const scale = room && Math.min(room.width / size.width, room.height / size.height);
+  const [room, onLayout] = useRoom();
+  const scale = room && scaleToFit(size, room);
   return (
-    <View
-      style={styles.room}
-      onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setRoom(layout)}>
+    <View style={styles.room} onLayout={onLayout}>
       {room && (
         <View style={{height: size.height * scale, width: size.width * scale}}>
           {children(scale)}

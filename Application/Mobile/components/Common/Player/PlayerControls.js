@@ -1,39 +1,40 @@
 import {clamp} from '@kerbsight/engine/geometry.js';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {colors, space} from '../../../constants/theme';
+import {StyleSheet, Text, View} from 'react-native';
+import {colors, space, tones} from '../../../constants/theme';
 import {formatMoment} from '../../../tools/format';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
+import {CompactText} from '../textSize';
 import {usePlayhead} from './usePlayback';
 
 function Clock({playback, fromSec, toSec}) {
   return (
     <AppText variant="caption" numeric style={styles.clock}>
-      <AppText variant="caption" color={colors.text}>
-        {formatMoment(usePlayhead(playback) - fromSec)}
-      </AppText>
+      <Text style={styles.now}>{formatMoment(usePlayhead(playback) - fromSec)}</Text>
       {` / ${formatMoment(toSec - fromSec)}`}
     </AppText>
   );
 }
 
-/** Play, the time and, given `fps`, a step each way. `children` are further buttons. */
-export default function PlayerControls({playback, fromSec = 0, toSec, fps, children}) {
+/** Play, the time and, given `fps`, a step each way. */
+export default function PlayerControls({playback, fromSec = 0, toSec, fps}) {
   const {t} = useTranslation();
-  const step = frames => {
-    playback.pause();
-    playback.seek(clamp(playback.playhead.getState() + frames / fps, fromSec, toSec));
-  };
+  const step = frames =>
+    playback.show(clamp(playback.playhead.getState() + frames / fps, fromSec, toSec));
   return (
     <View style={styles.controls}>
       <IconButton
-        active
         icon={playback.playing ? 'pause' : 'play'}
         label={t(playback.playing ? 'common.player.pause' : 'common.player.play')}
+        color={tones.accent.color}
+        disabled={playback.failed}
         onPress={playback.playing ? playback.pause : playback.play}
+        style={styles.play}
       />
-      <Clock playback={playback} fromSec={fromSec} toSec={toSec} />
+      <CompactText>
+        <Clock playback={playback} fromSec={fromSec} toSec={toSec} />
+      </CompactText>
       {fps > 0 && (
         <>
           <IconButton
@@ -48,12 +49,13 @@ export default function PlayerControls({playback, fromSec = 0, toSec, fps, child
           />
         </>
       )}
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   controls: {alignItems: 'center', flexDirection: 'row', gap: space.sm},
+  play: {backgroundColor: tones.accent.ground, borderColor: tones.accent.ground},
   clock: {flex: 1},
+  now: {color: colors.text},
 });

@@ -5,41 +5,52 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Path} from 'react-native-svg';
 import {colors, radius, surface, target} from '../../../constants/theme';
+import {formatMoment} from '../../../tools/format';
 import TimeHandle from './TimeHandle';
 import {usePlayhead} from './usePlayback';
 
 const LANES = 5;
 const LANE_PITCH = 7;
-const FIRST_LANE_Y = 8;
 
 /** One SVG path per colour, with bars that overlap in time on different lanes. */
 function drawBars(bars, xOf) {
   const laneEnds = Array(LANES).fill(-Infinity);
+  const placed = [...bars]
+    .sort((a, b) => a.fromSec - b.fromSec)
+    .map(bar => {
+      const free = laneEnds.findIndex(end => end + LANE_PITCH < xOf(bar.fromSec));
+      const lane = free >= 0 ? free : laneEnds.indexOf(Math.min(...laneEnds));
+      laneEnds[lane] = Math.max(laneEnds[lane], xOf(bar.toSec));
+      return {...bar, lane};
+    });
+  const top = (target.normal - (laneEnds.filter(Number.isFinite).length - 1) * LANE_PITCH) / 2;
   const paths = {};
-  for (const {fromSec, toSec, color} of [...bars].sort((a, b) => a.fromSec - b.fromSec)) {
-    const free = laneEnds.findIndex(end => end + LANE_PITCH < xOf(fromSec));
-    const lane = free >= 0 ? free : laneEnds.indexOf(Math.min(...laneEnds));
-    laneEnds[lane] = Math.max(laneEnds[lane], xOf(toSec));
+  for (const {fromSec, toSec, color, lane} of placed) {
     paths[color] =
-      `${paths[color] ?? ''}M${xOf(fromSec)} ${FIRST_LANE_Y + lane * LANE_PITCH}H${xOf(toSec) + 0.1}`;
+      `${paths[color] ?? ''}M${xOf(fromSec)} ${top + lane * LANE_PITCH}H${xOf(toSec) + 0.1}`;
   }
   return Object.entries(paths);
 }
 
-function Playhead({playback, fromSec, toSec, dpPerSec, onSeek, style}) {
+function Playhead({playback, fromSec, toSec, dpPerSec, onSeek, isOverBars}) {
   const {t} = useTranslation();
   const sec = clamp(usePlayhead(playback), fromSec, toSec);
+  const x = (sec - fromSec) * dpPerSec;
   return (
-    <TimeHandle
-      label={t('common.player.position')}
-      sec={sec}
-      min={fromSec}
-      max={toSec}
-      x={(sec - fromSec) * dpPerSec - target.normal / 2}
-      dpPerSec={dpPerSec}
-      onChange={onSeek}>
-      <View style={style} />
-    </TimeHandle>
+    <>
+      {!isOverBars && <View style={[styles.rail, styles.played, {width: x}]} />}
+      <TimeHandle
+        label={t('common.player.position')}
+        sec={sec}
+        text={formatMoment(sec - fromSec)}
+        min={fromSec}
+        max={toSec}
+        x={x - target.normal / 2}
+        dpPerSec={dpPerSec}
+        onChange={onSeek}>
+        <View style={isOverBars ? styles.needle : styles.knob} />
+      </TimeHandle>
+    </>
   );
 }
 
@@ -55,10 +66,7 @@ export default function Timeline({playback, fromSec = 0, toSec, bars}) {
       ),
     [bars, fromSec, toSec, dpPerSec, width],
   );
-  const seek = sec => {
-    playback.pause();
-    playback.seek(clamp(sec, fromSec, toSec));
-  };
+  const seek = sec => playback.show(clamp(sec, fromSec, toSec));
   const seekToTouch = ({x}) => seek(fromSec + x / dpPerSec);
   const scrub = Gesture.Race(
     Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).onUpdate(seekToTouch),
@@ -70,15 +78,8 @@ export default function Timeline({playback, fromSec = 0, toSec, bars}) {
         testID="timeline"
         style={[styles.timeline, paths.length > 0 && styles.laned]}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        {paths.length === 0 && <View style={styles.rail} />}
         <Svg width={width} height={target.normal}>
-          {paths.length === 0 && (
-            <Path
-              d={`M2 ${target.normal / 2}H${width - 2}`}
-              stroke={colors.border}
-              strokeWidth={4}
-              strokeLinecap="round"
-            />
-          )}
           {paths.map(([color, d]) => (
             <Path key={color} d={d} stroke={color} strokeWidth={4} strokeLinecap="round" />
           ))}
@@ -89,7 +90,7 @@ export default function Timeline({playback, fromSec = 0, toSec, bars}) {
           toSec={toSec}
           dpPerSec={dpPerSec}
           onSeek={seek}
-          style={paths.length > 0 ? styles.needle : styles.knob}
+          isOverBars={paths.length > 0}
         />
       </View>
     </GestureDetector>
@@ -99,6 +100,15 @@ export default function Timeline({playback, fromSec = 0, toSec, bars}) {
 const styles = StyleSheet.create({
   timeline: {height: target.normal},
   laned: {backgroundColor: colors.raised, borderRadius: radius.sm},
+  rail: {
+    backgroundColor: colors.border,
+    borderRadius: radius.pill,
+    height: 4,
+    position: 'absolute',
+    top: 20,
+    width: '100%',
+  },
+  played: {backgroundColor: colors.accent},
   knob: {
     backgroundColor: colors.text,
     borderRadius: radius.pill,

@@ -1,13 +1,25 @@
 import {VideoView} from 'expo-video';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import StateView from '../StateView';
+import {StyleSheet, View} from 'react-native';
+import {colors, space} from '../../../constants/theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import {CompactText} from '../textSize';
 
 /** The moving picture alone; it fills its parent. */
 export default function VideoSurface({playback}) {
   const {t} = useTranslation();
   if (playback.failed) {
-    return <StateView icon="video-slash" tone="danger" title={t('common.player.failed')} />;
+    return (
+      <View style={[styles.video, styles.failed]}>
+        <Icon name="video-slash" size={26} color={colors.secondary} />
+        <CompactText>
+          <AppText variant="label" centred role="alert">
+            {t('common.player.failed')}
+          </AppText>
+        </CompactText>
+      </View>
+    );
   }
   return (
     <VideoView
@@ -24,4 +36,5 @@ export default function VideoSurface({playback}) {
 
 const styles = StyleSheet.create({
   video: {height: '100%', width: '100%'},
+  failed: {alignItems: 'center', gap: space.md, justifyContent: 'center', padding: space.sm},
 });

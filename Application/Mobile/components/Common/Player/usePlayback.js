@@ -1,5 +1,6 @@
+import {clamp} from '@kerbsight/engine/geometry.js';
 import {useFocusEffect} from '@react-navigation/native';
-import {useEvent} from 'expo';
+import {useEvent, useEventListener} from 'expo';
 import {useVideoPlayer} from 'expo-video';
 import {useCallback, useEffect, useState} from 'react';
 import {createStore, useStore} from 'zustand';
@@ -9,15 +10,23 @@ const END_SLACK_SEC = 0.05;
 
 /**
  * Plays a local video between `fromSec` and `toSec`. The position lives in a store of its own, so
- * that only the parts that call `usePlayhead` draw again on every frame.
+ * that only the parts that call `usePlayhead` draw again on every frame. `show(sec)` pauses on a
+ * moment, or on the nearest that a video of `lengthSec` has.
  */
-export default function usePlayback(uri, {fromSec = 0, toSec}) {
+export default function usePlayback(uri, {fromSec = 0, toSec, lengthSec = Infinity}) {
   const address = useDisplayUri(uri);
   const player = useVideoPlayer(address ?? null);
   const [playhead] = useState(() => createStore(() => fromSec));
   const [inFront, setInFront] = useState(true);
-  const {isPlaying: playing} = useEvent(player, 'playingChange', {isPlaying: false});
+  const [playing, setPlaying] = useState(false);
   const {status} = useEvent(player, 'statusChange', {status: player.status});
+  useEventListener(player, 'playingChange', ({isPlaying}) => setPlaying(isPlaying));
+  // A seek to the end sends this too, so it never moves the playhead back.
+  useEventListener(player, 'playToEnd', () =>
+    playhead.setState(sec => Math.max(sec, Math.min(player.currentTime, toSec))),
+  );
+  // Another file gets another player, which starts paused without saying so.
+  useEffect(() => setPlaying(false), [player]);
 
   const seek = useCallback(
     sec => {
@@ -63,8 +72,14 @@ export default function usePlayback(uri, {fromSec = 0, toSec}) {
   }
 
   const pause = () => player.pause();
+
+  function show(sec) {
+    pause();
+    seek(clamp(sec, 0, lengthSec));
+  }
+
   const failed = status === 'error' || (Boolean(uri) && address === null);
-  return {player, playhead, playing, failed, seek, play, pause};
+  return {player, playhead, playing, failed, show, play, pause};
 }
 
 /** The position in seconds. The caller draws again on every frame while the video plays. */

@@ -1,6 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 import {useEffect, useState} from 'react';
-import {useServices} from '../../tools/ServicesContext';
+import {useServices} from '../../../tools/ServicesContext';
 
 // Long enough to skip the positions that a drag passes through.
 const SETTLE_MS = 120;
