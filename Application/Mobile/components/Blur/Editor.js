@@ -8,8 +8,8 @@ import {reviewedSec} from '../../tools/blur/reviewedFrame';
 import {handDrawnTrack} from '../../tools/blur/trackEdits';
 import Banner from '../Common/Banner';
 import JobFailure from '../Common/JobFailure';
-import PlayerControls from '../Common/Player/PlayerControls';
 import Timeline from '../Common/Player/Timeline';
+import TransportBar from '../Common/Player/TransportBar';
 import usePlayback from '../Common/Player/usePlayback';
 import ProgressBar from '../Common/ProgressBar';
 import {CompactText} from '../Common/textSize';
@@ -94,7 +94,7 @@ export default function Editor({source, review, kind, notice}) {
       </CompactText>
       {isVideo && (
         <View style={styles.transport}>
-          <PlayerControls playback={playback} {...source.range} fps={source.fps} />
+          <TransportBar playback={playback} {...source.range} fps={source.fps} />
           <Timeline playback={playback} {...source.range} bars={bars} />
         </View>
       )}

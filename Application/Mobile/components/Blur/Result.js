@@ -9,8 +9,8 @@ import {useServices} from '../../tools/ServicesContext';
 import Banner from '../Common/Banner';
 import Button from '../Common/Button';
 import FileImage from '../Common/FileImage';
-import PlayerControls from '../Common/Player/PlayerControls';
 import Timeline from '../Common/Player/Timeline';
+import TransportBar from '../Common/Player/TransportBar';
 import usePlayback from '../Common/Player/usePlayback';
 import VideoSurface from '../Common/Player/VideoSurface';
 import Screen from '../Common/Screen';
@@ -71,7 +71,7 @@ export default function Result({uri, isVideo, durationSec, kicker, onEdit, onAno
         </View>
       </View>
       <View style={styles.below}>
-        {isVideo && <PlayerControls playback={playback} toSec={durationSec} />}
+        {isVideo && <TransportBar playback={playback} toSec={durationSec} />}
         {isVideo && <Timeline playback={playback} toSec={durationSec} />}
         <CompactText>
           <Banner

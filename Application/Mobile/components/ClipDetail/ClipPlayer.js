@@ -8,8 +8,8 @@ import {isViolation} from '../../tools/violations/recognition';
 import Badge from '../Common/Badge';
 import Banner from '../Common/Banner';
 import FittedPicture from '../Common/Player/FittedPicture';
-import PlayerControls from '../Common/Player/PlayerControls';
 import Timeline from '../Common/Player/Timeline';
+import TransportBar from '../Common/Player/TransportBar';
 import Touchable from '../Common/Touchable';
 import SpeedBadge from './SpeedBadge';
 import Stage from './Stage';
@@ -63,7 +63,7 @@ export default function ClipPlayer({clip, recording, playback, scan, vehicles}) 
         <Banner tone="warning" text={t('clip.unplayable')} />
       ) : (
         <>
-          <PlayerControls playback={playback} fps={STEPS_PER_SEC} {...range} />
+          <TransportBar playback={playback} fps={STEPS_PER_SEC} {...range} />
           <Timeline playback={playback} bars={bars} {...range} />
         </>
       )}

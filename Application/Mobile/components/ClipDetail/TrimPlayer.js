@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {locate, partsOf, reelOf} from '../../tools/violations/reel';
 import Filmstrip from '../Common/Player/Filmstrip';
-import PlayerControls from '../Common/Player/PlayerControls';
 import RangeField from '../Common/Player/RangeField';
+import TransportBar from '../Common/Player/TransportBar';
 import Stage from './Stage';
 
 /** The player and handles of a `useTrim`. A `subject` that was recognised is marked on the rail. */
@@ -22,7 +22,7 @@ export default function TrimPlayer({trim, subject, size}) {
   return (
     <View style={styles.player}>
       <Stage playback={playback} size={size} />
-      <PlayerControls playback={playback} toSec={lengthSec} />
+      <TransportBar playback={playback} toSec={lengthSec} />
       <RangeField
         label={t('clip.trim.length', {seconds: (range.toSec - range.fromSec).toFixed(1)})}
         value={range}

@@ -18,7 +18,7 @@ function Clock({playback, fromSec, toSec}) {
 }
 
 /** Play, the time and, given `fps`, a step each way. */
-export default function PlayerControls({playback, fromSec = 0, toSec, fps}) {
+export default function TransportBar({playback, fromSec = 0, toSec, fps}) {
   const {t} = useTranslation();
   const step = frames =>
     playback.show(clamp(playback.playhead.getState() + frames / fps, fromSec, toSec));
