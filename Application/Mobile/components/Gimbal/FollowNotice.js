@@ -12,7 +12,7 @@ function hintOf({following, isLost, picture}) {
 }
 
 /** What stands in the way of following, or else how it is going. */
-export default function FollowNotice({follow, pace}) {
+export default function FollowNotice({follow, pace, aside}) {
   const {t} = useTranslation();
   const {link} = follow;
   if (link !== 'connected') {
@@ -30,7 +30,7 @@ export default function FollowNotice({follow, pace}) {
     return <Notice tone="danger" text={t(`gimbal.fault.${pace}`)} />;
   }
   const {name, ...look} = hintOf(follow);
-  return <Badge label={t(`gimbal.hint.${name}`)} {...look} style={styles.badge} />;
+  return <Badge label={t(`gimbal.hint.${name}`)} {...look} style={!aside && styles.badge} />;
 }
 
 const styles = StyleSheet.create({

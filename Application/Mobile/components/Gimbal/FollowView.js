@@ -31,6 +31,8 @@ export default function FollowView() {
   const {link, name, following} = follow;
   const [pace, setPace] = useState('starting');
   const [isAdjusting, setIsAdjusting] = useState(false);
+  // In landscape, a followed person's face is at the top, in the middle.
+  const aside = landscape && link === 'connected';
 
   if (link === 'unsupported') return <NotSupported />;
   const picture = (
@@ -49,15 +51,16 @@ export default function FollowView() {
     <>
       <DrivingScreen picture={picture}>
         <StatusRow
+          aside={aside}
           tone={LINK_TONES[link]}
-          label={[t(`gimbal.link.${link}`), name].filter(Boolean).join(' · ')}
+          label={[t(`gimbal.link.${link}`), !following && name].filter(Boolean).join(' · ')}
           action={{
             icon: 'sliders',
             label: t('gimbal.steering.title'),
             onPress: () => setIsAdjusting(true),
           }}
         />
-        <FollowNotice follow={follow} pace={pace} />
+        <FollowNotice follow={follow} pace={pace} aside={aside} />
         <View style={[styles.foot, landscape && styles.across]}>
           <Pills
             label={t('gimbal.target')}

@@ -4,9 +4,9 @@ import AppText from '../AppText';
 import TopBar from './TopBar';
 
 /** A TopBar that names a live screen's state, after a dot of `tone`. */
-export default function StatusRow({tone, label, action}) {
+export default function StatusRow({tone, label, ...bar}) {
   return (
-    <TopBar role="status" action={action}>
+    <TopBar role="status" {...bar}>
       <View style={[styles.dot, {backgroundColor: tones[tone].color}]} />
       <AppText variant="label" numberOfLines={1} style={styles.label}>
         {label}

@@ -4,8 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {radius, space, surface, target} from '../../../constants/theme';
 import IconButton from '../IconButton';
 
-/** The top of a camera screen: back, a pill with `children`, and the IconButton of any `action`. */
-export default function TopBar({role, action, children}) {
+/**
+ * The top of a camera screen: back, a pill with `children`, and the IconButton of any `action`.
+ * `aside` moves the pill out of the middle.
+ */
+export default function TopBar({role, action, aside, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -15,7 +18,7 @@ export default function TopBar({role, action, children}) {
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <View accessible role={role} style={styles.pill}>
+      <View accessible role={role} style={[styles.pill, aside && styles.aside]}>
         {children}
       </View>
       {action ? <IconButton {...action} /> : <View style={styles.balance} />}
@@ -41,6 +44,7 @@ const styles = StyleSheet.create({
     minHeight: target.normal,
     paddingHorizontal: space.lg,
   },
+  aside: {marginRight: 'auto'},
   // Gives way before the pill does.
   balance: {flexShrink: 1000, width: target.normal},
 });
