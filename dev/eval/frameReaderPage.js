@@ -1,5 +1,6 @@
-// Reads a frame's clear text: all over it, and closely on its largest vehicles. Unlike a photo scan
-// it keeps every reading, so a part of a plate counts, and it is quick enough for every frame.
+// Reads a frame's clear text: all over it, closely on its largest vehicles, and in the `boxes` given.
+// Unlike a photo scan it keeps every reading, so a part of a plate counts, and it is quick enough for
+// every frame.
 import {findObjects} from '@kerbsight/engine/detection/findObjects.js';
 import {findPlates} from '@kerbsight/engine/detection/findPlates.js';
 import {cluster} from '@kerbsight/engine/detection/merge.js';
@@ -10,7 +11,7 @@ import {fromBase64} from '@kerbsight/engine/page/base64.js';
 const VEHICLES = {count: 4, minHeight: 100, size: 256};
 const TEXT = {minScore: 0.5, minWidth: 30};
 
-window.readFrame = async base64 => {
+window.readFrame = async (base64, boxes = []) => {
   const picture = await createImageBitmap(new Blob([fromBase64(base64)]));
   const [objects, overall] = await Promise.all([
     findObjects(picture),
@@ -24,9 +25,10 @@ window.readFrame = async base64 => {
   const clear = [...(await Promise.all(closeLooks)).flat(), ...overall].filter(
     ({score, box}) => score >= TEXT.minScore && box.w >= TEXT.minWidth,
   );
+  const texts = cluster(clear, (a, b) => overlap(a.box, b.box) > 0.3).map(([best]) => best);
   const readings = await Promise.all(
-    cluster(clear, (a, b) => overlap(a.box, b.box) > 0.3).map(([best]) =>
-      readPlate(picture, best, {thorough: false}),
+    [...texts, ...boxes.map(box => ({box}))].map(text =>
+      readPlate(picture, text, {thorough: false}),
     ),
   );
   picture.close();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {shareInside} from '../geometry.js';
-import {isOverlay, withSighting} from '../tracking/overlay.js';
+import {isOnVehicle, isOverlay, withSighting} from '../tracking/overlay.js';
 import {settlePlates} from '../tracking/settlePlates.js';
 import {boxAt, trackSpan} from '../tracking/trackBoxes.js';
 import {voteText} from '../tracking/vote.js';
@@ -143,4 +143,14 @@ test('a stamp is fixed near an edge; a plate there moves, or its vehicle stands 
     isStamp(() => ({box: PLATE})),
     false,
   );
+});
+
+test('the plate of a scooter that waits low in the picture is not dropped as a stamp', () => {
+  const motionOf = (...sightings) =>
+    sightings.map(more => ({box: {...PLATE, y: 600}, ...more})).reduce(withSighting, null);
+  const scooter = {vehicleBox: {x: 580, y: 500, w: 120, h: 160}};
+  const withRider = {vehicleBox: {x: 580, y: 400, w: 120, h: 260}};
+  assert.ok(!isOverlay(motionOf({}, scooter, scooter, withRider, scooter), SIZE));
+  assert.ok(isOnVehicle(motionOf({underRider: true}, withRider, scooter, {}), SIZE));
+  assert.ok(!isOnVehicle(motionOf({}, scooter, {}, {}), SIZE));
 });

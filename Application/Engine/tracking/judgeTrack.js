@@ -1,5 +1,5 @@
 // Decides whether a finished track of plate-shaped text is a plate.
-import {isOverlay} from './overlay.js';
+import {isOnVehicle, isOverlay} from './overlay.js';
 import {widenWhereUnsure} from './path.js';
 import {readViews} from './readViews.js';
 import {samplesOf} from './samples.js';
@@ -40,12 +40,11 @@ async function intruderIn(track) {
 
 /** The track as a fragment for `settlePlates`, or null if it is no plate. */
 export async function judgeTrack(track, size) {
-  const {views, carriers = new Map(), sightings, denials, underRider, motion} = track;
+  const {views, carriers = new Map(), sightings, denials, motion} = track;
   const isStamp = isOverlay(motion, size);
-  const onVehicle = !isStamp && (carriers.size > 0 || underRider);
-  const {readings, isLikely, isDoubtful} = await readViews(isStamp ? views.slice(0, 1) : views, {
-    onVehicle,
-  });
+  const onVehicle = isOnVehicle(motion, size);
+  const worthReading = isStamp && !onVehicle ? views.slice(0, 1) : views;
+  const {readings, isLikely, isDoubtful} = await readViews(worthReading, {onVehicle});
   // A lamp or grille passes for text on one frame, and seldom again.
   const isFluke = sightings < 3 && denials >= 2 * sightings;
   if (!isLikely && (!isDoubtful || isFluke)) return intruderIn(track);

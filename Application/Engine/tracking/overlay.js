@@ -10,18 +10,18 @@ function isFixed({box}, {box: other}) {
   return drop < 0.3 * Math.max(box.h, other.h) && Math.abs(box.x - other.x) < 2 * (box.w + other.w);
 }
 
-/** Adds a sighting, {box, vehicleBox}, to what is known of how a text moves. */
+/** Adds a sighting, {box, vehicleBox, underRider}, to what is known of how a text moves. */
 export function withSighting(motion, sighting) {
-  const {first = sighting, count = 0, moved = 0, withVehicle = 0} = motion ?? {};
-  const sameVehicle =
-    first.vehicleBox &&
-    sighting.vehicleBox &&
-    overlap(first.vehicleBox, sighting.vehicleBox) > 0.75;
+  const {vehicleBox, underRider} = sighting;
+  const {first = sighting, firstVehicleBox = vehicleBox} = motion ?? {};
+  const tally = (name, happened) => (motion?.[name] ?? 0) + (happened ? 1 : 0);
   return {
     first,
-    count: count + 1,
-    moved: moved + (isFixed(first, sighting) ? 0 : 1),
-    withVehicle: withVehicle + (sameVehicle ? 1 : 0),
+    firstVehicleBox,
+    count: tally('count', true),
+    moved: tally('moved', !isFixed(first, sighting)),
+    carried: tally('carried', vehicleBox || underRider),
+    withVehicle: tally('withVehicle', vehicleBox && overlap(firstVehicleBox, vehicleBox) > 0.75),
   };
 }
 
@@ -29,5 +29,9 @@ export function withSighting(motion, sighting) {
 export function isOverlay({first, count, moved, withVehicle}, {height}) {
   const level = centre(first.box).y / height;
   const isAtEdge = level < BAND || level > 1 - BAND;
-  return isAtEdge && count > 1 && moved <= count / 5 && withVehicle < 0.8 * count;
+  return isAtEdge && count > 1 && moved <= count / 5 && withVehicle <= count / 2;
 }
+
+/** Traffic passes under a stamp now and then. Text that is mostly on a vehicle may be its plate. */
+export const isOnVehicle = (motion, size) =>
+  motion.carried > (isOverlay(motion, size) ? motion.count / 2 : 0);

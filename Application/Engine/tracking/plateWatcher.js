@@ -63,9 +63,9 @@ export function createPlateWatcher(vehicleTracker, size, job) {
       const {box} = found[index];
       const vehicle = vehicleOf(clipTo(box, frame), places);
       track.views = withView(track.views ?? [], picture(), found[index], frame.sec);
-      track.motion = withSighting(track.motion, {box, vehicleBox: vehicle?.box});
+      const underRider = surveyed?.some(text => text.underRider && isSame(text, {box}));
+      track.motion = withSighting(track.motion, {box, vehicleBox: vehicle?.box, underRider});
       track.carrier = vehicle?.track;
-      track.underRider ||= Boolean(surveyed?.some(text => text.underRider && isSame(text, {box})));
       if (!vehicle) return;
       if (track.rejoinedSec === frame.sec && found[index].score >= CLEAR_SCORE) {
         track.rejoinViews = withView(track.rejoinViews ?? [], picture(), found[index], frame.sec);

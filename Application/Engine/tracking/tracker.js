@@ -108,6 +108,16 @@ export function createTracker(rules, onEnd) {
     track.rejoinedSec = now.sec;
   }
 
+  // What looked like a cut may have been a wiper, which also throws the follower off. So a mask stays
+  // for as long as it was waited for, both where its object was and where it seemed to be going.
+  function giveUp({track, points}) {
+    if (rules.coverBoth) {
+      const last = track.path.findLast(({held}) => held);
+      track.path.push(...points.map(point => ({...point, box: union(last.box, point.box)})));
+    }
+    onEnd(track);
+  }
+
   // A cut ends a track, unless its object is soon plainly back: then it was a flash or a wiper.
   function staysSuspended({track, points}, frame) {
     points.push(track.follower.step(frame, {mustBeSure: true}));
@@ -115,7 +125,7 @@ export function createTracker(rules, onEnd) {
       track.path.push(...points);
       tracks.push(track);
     } else if (frame.sec - points[0].sec < rules.lostSec) return true;
-    else onEnd(track);
+    else giveUp({track, points});
     return false;
   }
 
@@ -196,7 +206,9 @@ export function createTracker(rules, onEnd) {
       return detections.map(found => matches.get(found));
     },
 
-    endAll: () =>
-      [...suspended.splice(0).map(({track}) => track), ...tracks.splice(0)].forEach(onEnd),
+    endAll() {
+      suspended.splice(0).forEach(giveUp);
+      end(() => true);
+    },
   };
 }

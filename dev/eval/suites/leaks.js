@@ -1,6 +1,7 @@
 // Blurs each drive that has labelled plates, then reads every frame of the export.
 // A leak is a frame on which a labelled plate, or four of its characters in a row, is still read.
 import {plateKey} from '@kerbsight/engine/detection/plateGrammar.js';
+import {boxAt, trackSpan} from '@kerbsight/engine/tracking/trackBoxes.js';
 import {mkdir, readdir, readFile, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {ffmpeg} from '../../measuring/ffmpeg.js';
@@ -14,6 +15,7 @@ const TELLING_RUN = 4;
 const QUICK = {maxSeconds: 9, clips: 3, framesPerClip: 40};
 // The same reading of the original shows that the check can see a leak.
 const CONTROL_FRAMES = {full: 10, quick: 4};
+const BEYOND_TRACK_SEC = 1;
 const MIN_NAMED_SHARE = 0.7;
 
 function givesAway(text, plate) {
@@ -24,8 +26,18 @@ function givesAway(text, plate) {
 
 const textsIn = ({tracks}) => tracks.flatMap(({text}) => text ?? []);
 
+/** Where the scan's listed plates are, and where each began or ended a moment away. */
+const plateBoxesAt = ({tracks}, sec) =>
+  tracks
+    .filter(({text}) => text)
+    .flatMap(track => {
+      const {fromSec, toSec} = trackSpan(track);
+      const span = {fromSec: fromSec - BEYOND_TRACK_SEC, toSec: toSec + BEYOND_TRACK_SEC};
+      return boxAt({...track, ...span}, sec) ?? [];
+    });
+
 /** Reads every `step`th frame. Resolves to how many were read, and those that show a plate. */
-async function readFrames(reader, video, {plates, step, folder}) {
+async function readFrames(reader, video, {plates, boxesOn, step, folder}) {
   await mkdir(folder);
   const select = ['-vf', `select=not(mod(n\\,${step}))`, '-fps_mode', 'passthrough'];
   await ffmpeg('-i', video, select, '-q:v', 1, '-qmin', 1, join(folder, '%06d.jpg'));
@@ -35,7 +47,8 @@ async function readFrames(reader, video, {plates, step, folder}) {
   async function readQueued() {
     for (const [index, file] of queue) {
       const base64 = await readFile(join(folder, file), 'base64');
-      const texts = await reader.evaluate(frame => window.readFrame(frame), base64);
+      const boxes = boxesOn(index * step);
+      const texts = await reader.evaluate(frame => window.readFrame(...frame), [base64, boxes]);
       const text = texts.find(read => plates.some(plate => givesAway(read, plate)));
       if (text) showing.push({frame: index * step, text});
     }
@@ -52,6 +65,7 @@ async function measure({file, path, plates}, {detector, media}, {scratch, quick,
   const read = (video, count) =>
     readFrames(reader, video, {
       plates,
+      boxesOn: frame => plateBoxesAt(scan, (frame * scan.durationSec) / frames),
       step: Math.ceil(frames / count),
       folder: scratch('frames'),
     });
