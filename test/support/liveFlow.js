@@ -20,6 +20,8 @@ export const nowOf = page => page.evaluate(() => Date.now());
 export async function openLive(page, phone, tile, {camera, storage, ...controls} = {}) {
   await page.clock.install();
   await phone.open({storage, controls: {...controls, camera: {fps: 1, ...camera}}});
+  // Pausing jumps ahead, which would time out an icon font that is still loading.
+  await page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
   await page.clock.pauseAt((await nowOf(page)) + 60_000);
   await page.getByRole('button', {name: tile}).click();
 }
