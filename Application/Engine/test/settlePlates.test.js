@@ -150,7 +150,8 @@ test('the plate of a scooter that waits low in the picture is not dropped as a s
     sightings.map(more => ({box: {...PLATE, y: 600}, ...more})).reduce(withSighting, null);
   const scooter = {vehicleBox: {x: 580, y: 500, w: 120, h: 160}};
   const withRider = {vehicleBox: {x: 580, y: 400, w: 120, h: 260}};
-  assert.ok(!isOverlay(motionOf({}, scooter, scooter, withRider, scooter), SIZE));
+  assert.ok(!isOverlay(motionOf({}, scooter, scooter, withRider, scooter, scooter), SIZE));
+  assert.ok(isOverlay(motionOf(scooter, scooter, {}), SIZE));
   assert.ok(isOnVehicle(motionOf({underRider: true}, withRider, scooter, {}), SIZE));
   assert.ok(!isOnVehicle(motionOf({}, scooter, {}, {}), SIZE));
 });

@@ -29,7 +29,9 @@ export function withSighting(motion, sighting) {
 export function isOverlay({first, count, moved, withVehicle}, {height}) {
   const level = centre(first.box).y / height;
   const isAtEdge = level < BAND || level > 1 - BAND;
-  return isAtEdge && count > 1 && moved <= count / 5 && withVehicle <= count / 2;
+  // The vehicle's first box matches itself, so only the later ones count.
+  const standsWithVehicle = withVehicle - 1 > (count - 1) / 2;
+  return isAtEdge && count > 1 && moved <= count / 5 && !standsWithVehicle;
 }
 
 /** Traffic passes under a stamp now and then. Text that is mostly on a vehicle may be its plate. */
