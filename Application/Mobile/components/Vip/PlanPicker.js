@@ -22,9 +22,9 @@ export default function PlanPicker({plans, chosen, current, onChoose}) {
           <View style={[styles.words, !stacked && styles.inLine]}>
             <View style={[styles.name, !stacked && styles.words]}>
               <AppText variant="label">{t(`vip.plans.${plan}`)}</AppText>
-              {plan === current && <Badge label={t('vip.current')} />}
+              {plan === current && <Badge label={t('vip.current')} style={styles.badge} />}
               {plan !== current && saving > 0 && (
-                <Badge tone="success" label={t('vip.saving', {saving})} />
+                <Badge tone="success" label={t('vip.saving', {saving})} style={styles.badge} />
               )}
             </View>
             <AppText variant="heading" numeric>
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   chosenRing: {backgroundColor: colors.text, borderColor: colors.accent, borderWidth: 6},
   words: {flex: 1},
   inLine: {alignItems: 'center', flexDirection: 'row', gap: space.md},
+  badge: {alignSelf: 'center'},
   name: {
     alignItems: 'center',
     columnGap: space.sm,
