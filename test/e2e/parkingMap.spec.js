@@ -102,7 +102,7 @@ test('a driver taps a pin, lists, searches, filters and navigates, without an ac
   await expect(rows).toHaveText([/Lakeside/]);
 });
 
-test('without a map, the list says what it lacks until it has the spots', async ({
+test('without a map, the list says what it lacks, and a spot can still be placed', async ({
   page,
   phone,
   api,
@@ -125,6 +125,11 @@ test('without a map, the list says what it lacks until it has the spots', async 
   await phone.set('device', {location: true});
   await returnToFront(phone);
   await expect(phone.text(spot.addressText)).toBeVisible();
+
+  await press(page, 'Add a spot', 'Sign in with Apple', 'Adjust location');
+  await phone.set('device', {position: {lat: 11, lng: 12}});
+  await press(page, 'Use my position');
+  await expect(phone.text('11.00000, 12.00000')).toBeVisible();
 });
 
 test('a correction and a report ask for sign-in, and lead back to the spot', async ({
