@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** One choice among a few. `options` are {value, label, icon?}; `label` names the group. */
-export default function Pills({label, options, value, onChange, style}) {
+export default function Pills({label, options, value, onChange, height = target.normal, style}) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map(option => {
@@ -17,7 +17,7 @@ export default function Pills({label, options, value, onChange, style}) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, chosen && styles.chosen]}>
+            style={[styles.pill, {minHeight: height}, chosen && styles.chosen]}>
             {option.icon && <Icon name={option.icon} size={13} color={color} />}
             <AppText variant="caption" color={color} style={styles.label}>
               {option.label}
@@ -37,7 +37,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     flexDirection: 'row',
     gap: 6,
-    minHeight: target.normal,
     paddingHorizontal: space.lg,
   },
   chosen: {backgroundColor: colors.accentFill, borderColor: colors.accentFill},

@@ -69,6 +69,7 @@ export default function FollowView() {
               icon,
               label: t(`gimbal.kind.${value}`),
             }))}
+            height={target.driving}
             value={kind}
             onChange={follow.setKind}
             style={styles.kinds}

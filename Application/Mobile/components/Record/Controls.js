@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {target} from '../../constants/theme';
 import {useRecorderSettings} from '../../tools/recorder/recorderSettings';
 import IconButton from '../Common/IconButton';
-import RecordButton, {RECORD_BUTTON_SIZE} from './RecordButton';
+import StartStopButton, {START_STOP_SIZE} from './StartStopButton';
 
 /** The record button between mute and dim. They keep their room, so that "Save moment" never moves. */
 export default function Controls({landscape, hidden, onDim, ...button}) {
@@ -19,7 +19,7 @@ export default function Controls({landscape, hidden, onDim, ...button}) {
         active={muted}
         onPress={() => useRecorderSettings.setState({muted: !muted})}
       />
-      <RecordButton {...button} />
+      <StartStopButton {...button} />
       <IconButton icon="moon" label={t('record.dim')} size={target.driving} onPress={onDim} />
     </View>
   );
@@ -27,6 +27,6 @@ export default function Controls({landscape, hidden, onDim, ...button}) {
 
 const styles = StyleSheet.create({
   controls: {alignItems: 'center', justifyContent: 'space-around'},
-  room: {height: RECORD_BUTTON_SIZE, pointerEvents: 'none', width: RECORD_BUTTON_SIZE},
+  room: {height: START_STOP_SIZE, pointerEvents: 'none', width: START_STOP_SIZE},
   across: {flexDirection: 'row'},
 });

@@ -4,6 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {radius, space, surface, target} from '../../../constants/theme';
 import IconButton from '../IconButton';
 
+// The buttons hide little of the road, yet take a driver's thumb.
+const REACH = (target.driving - target.normal) / 2;
+
 /**
  * The top of a camera screen: back, a pill with `children`, and the IconButton of any `action`.
  * `aside` moves the pill out of the middle.
@@ -16,12 +19,13 @@ export default function TopBar({role, action, aside, children}) {
       <IconButton
         icon="chevron-left"
         label={t('common.back')}
+        hitSlop={REACH}
         onPress={() => navigation.goBack()}
       />
       <View accessible role={role} style={[styles.pill, aside && styles.aside]}>
         {children}
       </View>
-      {action ? <IconButton {...action} /> : <View style={styles.balance} />}
+      {action ? <IconButton hitSlop={REACH} {...action} /> : <View style={styles.balance} />}
     </View>
   );
 }
@@ -32,6 +36,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
     justifyContent: 'space-between',
+    margin: -REACH,
+    padding: REACH,
     pointerEvents: 'box-none',
   },
   pill: {

@@ -5,11 +5,11 @@ import {colors, radius} from '../../constants/theme';
 import Spinner from '../Common/Spinner';
 import Touchable from '../Common/Touchable';
 
-export const RECORD_BUTTON_SIZE = 92;
+export const START_STOP_SIZE = 92;
 
 const MORPH = {transitionDuration: 200, transitionProperty: ['borderRadius', 'transform']};
 
-export default function RecordButton({status, onStart, onStop}) {
+export default function StartStopButton({status, onStart, onStop}) {
   const {t} = useTranslation();
   const isIdle = status === 'idle';
   return (
@@ -34,9 +34,9 @@ const styles = StyleSheet.create({
     borderColor: colors.text,
     borderRadius: radius.pill,
     borderWidth: 4,
-    height: RECORD_BUTTON_SIZE,
+    height: START_STOP_SIZE,
     justifyContent: 'center',
-    width: RECORD_BUTTON_SIZE,
+    width: START_STOP_SIZE,
   },
   mark: {backgroundColor: colors.dangerFill, borderRadius: 36, height: 72, width: 72},
   square: {borderRadius: radius.lg, transform: [{scale: 0.5}]},
