@@ -4,12 +4,12 @@ import {scoreFaces} from '../scoring.js';
 const QUICK_STRIDE = 3;
 const LIMITS = {
   full: {
-    atLeast: {coveredFrom10px: 74, coveredFrom20px: 89, coveredFrom40px: 95},
-    atMost: {pictureMasked: 13},
+    atLeast: {coveredFrom10px: 77, coveredFrom20px: 90, coveredFrom40px: 97},
+    atMost: {pictureMasked: 12},
   },
   quick: {
-    atLeast: {coveredFrom10px: 67, coveredFrom20px: 83, coveredFrom40px: 93},
-    atMost: {pictureMasked: 13},
+    atLeast: {coveredFrom10px: 70, coveredFrom20px: 84, coveredFrom40px: 95},
+    atMost: {pictureMasked: 12},
   },
 };
 

@@ -2,9 +2,10 @@ import {missedLimits, scanPhotos} from '../scanPhotos.js';
 import {scorePlates} from '../scoring.js';
 
 const QUICK_STRIDE = 3;
+// CI runs the quick subset on any Chromium, whose scaling may tip one plate.
 const LIMITS = {
-  full: {atLeast: {found: 99, readChinese: 94, readLatin: 94}, atMost: {straysPerPhoto: 0.5}},
-  quick: {atLeast: {found: 98, readChinese: 87, readLatin: 89}, atMost: {straysPerPhoto: 0.7}},
+  full: {atLeast: {found: 100, readChinese: 96, readLatin: 96}, atMost: {straysPerPhoto: 0.3}},
+  quick: {atLeast: {found: 98, readChinese: 90, readLatin: 93}, atMost: {straysPerPhoto: 0.5}},
 };
 
 export default async function plates({dir, quick}) {
