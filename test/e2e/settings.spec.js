@@ -23,6 +23,27 @@ test.describe('on a Chinese phone', () => {
     await phone.restart();
     await expect(phone.button('Plate Blur')).toBeVisible();
   });
+
+  test('storage that will not open is explained in Chinese, and tried again', async ({
+    page,
+    phone,
+  }) => {
+    await phone.open();
+    await page.addInitScript(() => {
+      const {key} = Storage.prototype;
+      window.mendStorage = () => Object.assign(Storage.prototype, {key});
+      Storage.prototype.key = () => {
+        throw new Error('The disk is busy');
+      };
+    });
+    await page.reload();
+    await expect(page.getByRole('alert')).toHaveText('Kerbsight 无法读取数据');
+    await page.evaluate(() => {
+      window.mendStorage();
+    });
+    await phone.button('重试').click();
+    await expect(phone.button('车牌打码')).toBeVisible();
+  });
 });
 
 test('the device check tries each part, and carries on past one that fails', async ({

@@ -12,16 +12,17 @@ import {useSettings} from './settingsStore';
 const resources = {en: {translation: en}, zh: {translation: zh}};
 const DATE_LOCALES = {en: 'en', zh: 'zh-cn'};
 
+const systemLanguage = () =>
+  getLocales().find(locale => locale.languageCode in resources)?.languageCode ?? 'en';
+
 i18next.use(initReactI18next).init({
   resources,
-  lng: 'en',
+  // Until the stored choice is read, which can fail.
+  lng: systemLanguage(),
   fallbackLng: 'en',
   initAsync: false,
   interpolation: {escapeValue: false},
 });
-
-const systemLanguage = () =>
-  getLocales().find(locale => locale.languageCode in resources)?.languageCode ?? 'en';
 
 function applyLanguage({language}) {
   const code = language === 'system' ? systemLanguage() : language;

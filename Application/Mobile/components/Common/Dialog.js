@@ -1,10 +1,12 @@
 import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, space} from '../../constants/theme';
 import AppText from './AppText';
 import Card from './Card';
 
 /** A card over the screen. For a plain question, call `ask` or `confirm` in tools/dialogStore. */
 export default function Dialog({title, text, onClose, children}) {
+  const {top, bottom} = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -13,7 +15,10 @@ export default function Dialog({title, text, onClose, children}) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+        <ScrollView
+          style={{marginBottom: bottom, marginTop: top}}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.centre}>
           <Card style={styles.card}>
             <AppText variant="heading" role="heading" aria-level={2}>
               {title}

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {surface, type} from '../../constants/theme';
+import {surface, textScale, type} from '../../constants/theme';
 
 export default function Notices() {
   const {top} = useSafeAreaInsets();
@@ -11,6 +11,7 @@ export default function Notices() {
       position="top"
       statusBarHeight={top}
       style={styles.notice}
+      titleProps={{maxFontSizeMultiplier: textScale.compact}}
       titleStyle={type.label}
     />
   );

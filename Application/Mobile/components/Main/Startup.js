@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../tools/ServicesContext';
 import {startApp} from '../../tools/startApp';
 import StateView from '../Common/StateView';
+import {CompactText} from '../Common/textSize';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -34,12 +35,14 @@ export default function Startup({children}) {
 
   if (outcome !== 'failed') return outcome && children;
   return (
-    <StateView
-      icon="circle-exclamation"
-      tone="danger"
-      title={t('common.startFailed')}
-      text={t('common.startFailedText')}
-      action={{title: t('common.retry'), onPress: () => setAttempt(attempt + 1)}}
-    />
+    <CompactText>
+      <StateView
+        icon="circle-exclamation"
+        tone="danger"
+        title={t('common.startFailed')}
+        text={t('common.startFailedText')}
+        action={{title: t('common.retry'), onPress: () => setAttempt(attempt + 1)}}
+      />
+    </CompactText>
   );
 }
