@@ -3,6 +3,7 @@ import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import stored from '../../../test/fixtures/phone-1.0/records.json';
 import {blurJobs} from '../tools/blur/blurJobs';
+import {findMasks} from '../tools/blur/findMasks';
 import {drafts} from '../tools/contribute/drafts';
 import {useOwnSpots} from '../tools/contribute/ownSpots';
 import {useEntitlements} from '../tools/entitlementStore';
@@ -13,7 +14,7 @@ import {useGimbalSettings, useWarningSettings} from '../tools/live/liveSettings'
 import {useMapMemory} from '../tools/parking/spotCache';
 import {readSpots} from '../tools/parking/spotStorage';
 import {loadPersistedStores} from '../tools/persistedStore';
-import {loadPlateScan} from '../tools/plateScans';
+import {ensurePlateScan, loadPlateScan} from '../tools/plateScans';
 import {useQuota} from '../tools/quotaStore';
 import {useRecorderSettings} from '../tools/recorder/recorderSettings';
 import {useSession} from '../tools/sessionStore';
@@ -74,5 +75,24 @@ describe('what version 1.0 stored', () => {
     expect(fixAt(track, 1)).toMatchObject({kmh: 40, lat: -34.9055, lng: -56.1851});
     expect(fixAt(track, 30)).toBeNull();
     expect((await loadPlateScan(services, id)).tracks.map(({text}) => text)).toContain('KS24TRX');
+  });
+
+  test('blurring does not trust its plate scan, but reuses a new one', async () => {
+    const recording = recordings.all().find(({imported}) => !imported);
+    const source = {type: 'video', recordingId: recording.id, range: {fromSec: 0, toSec: 1}};
+    const track = {id: 'new', kind: 'plate', samples: [{sec: 0, box: {x: 0, y: 0, w: 9, h: 3}}]};
+    const detector = {scanVideo: jest.fn(async () => ({tracks: [track]}))};
+    const masksWith = async files =>
+      (await findMasks({files, detector}, source, ['plates'])).map(({id}) => id);
+
+    const old = {readText: uri => readFile(join(DOCUMENTS, uri), 'utf8')};
+    expect(await masksWith(old)).toEqual(['plate:new']);
+
+    let text = null;
+    const fresh = {readText: async () => text, writeText: async (_uri, next) => (text = next)};
+    await ensurePlateScan({files: fresh, detector}, recording);
+    detector.scanVideo.mockClear();
+    expect(await masksWith(fresh)).toEqual(['plate:new']);
+    expect(detector.scanVideo).not.toHaveBeenCalled();
   });
 });

@@ -4,9 +4,17 @@ import {detailsFile} from './library/detailsFile';
 import {holdRecording, recordings} from './libraryStore';
 
 const scanFile = detailsFile('plates.json', 1);
+// Raise it when the tracker comes to mask something that it used to miss.
+const TRACKER_REVISION = 2;
 
 /** A recording's stored plate scan, or null if it has none that can be read. */
 export const loadPlateScan = scanFile.load;
+
+/** The stored scan, unless an older tracker made it: that one is good for chips, but not for masks. */
+export async function loadScanForMasks(services, recordingId) {
+  const scan = await loadPlateScan(services, recordingId);
+  return scan?.trackerRevision === TRACKER_REVISION ? scan : null;
+}
 
 /** One record for each plate that was read, at the frame where it is best seen. */
 const detectionsOf = ({tracks}, clipId) =>
@@ -45,7 +53,8 @@ export async function ensurePlateScan(services, recording, options) {
   if (stored) return stored;
   const letGo = holdRecording(recording.id);
   try {
-    const scan = await services.detector.scanVideo(recording.fileUri, {find: ['plates']}, options);
+    const found = await services.detector.scanVideo(recording.fileUri, {find: ['plates']}, options);
+    const scan = {...found, trackerRevision: TRACKER_REVISION};
     // Another scan may have finished first, and the user may have corrected it since.
     const earlier = await loadPlateScan(services, recording.id);
     if (!earlier) await savePlateScan(services, recording.id, scan);

@@ -1,5 +1,5 @@
 import {trackSpan} from '@kerbsight/engine/tracking/trackBoxes.js';
-import {loadPlateScan} from '../plateScans';
+import {loadScanForMasks} from '../plateScans';
 
 export const KIND_OF = {plates: 'plate', faces: 'face'};
 
@@ -37,7 +37,7 @@ export async function findMasks(services, {type, uri, recordingId, range}, find,
   if (type === 'photo') return masksOf(await detector.scanPhoto(uri, {find}, options), find, range);
 
   const stored =
-    recordingId && find.includes('plates') && (await loadPlateScan(services, recordingId));
+    recordingId && find.includes('plates') && (await loadScanForMasks(services, recordingId));
   const known = stored ? masksOf(stored, ['plates'], range) : [];
   const rest = stored ? find.filter(name => name !== 'plates') : find;
   if (rest.length === 0) return known;
