@@ -17,7 +17,7 @@ const FACE_COVERED_SHARE = 0.8;
 const sum = values => values.reduce((total, value) => total + value, 0);
 
 /** The mean of shares or booleans as a percentage; null when there are none. */
-export const percentOf = values =>
+const percentOf = values =>
   values.length ? Math.round((1000 * sum(values)) / values.length) / 10 : null;
 
 export function scorePlates(photos) {

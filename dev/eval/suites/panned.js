@@ -19,7 +19,7 @@ const MAX_POINTS_BEHIND = 5;
 const even = value => 2 * Math.floor(value / 2);
 
 /** The part of the photo on each frame: from its top left corner to its bottom right. */
-export function windowsOver({width, height}) {
+function windowsOver({width, height}) {
   const [w, h] = [width, height].map(side => even(side * WINDOW_SHARE));
   const at = (room, frame) => even((room * frame) / (FRAMES - 1));
   return Array.from({length: FRAMES}, (_, n) => ({
@@ -30,7 +30,7 @@ export function windowsOver({width, height}) {
   }));
 }
 
-export function filmPan(photo, output) {
+function filmPan(photo, output) {
   const [{w, h}] = windowsOver(photo);
   const at = room => `2*floor(${room}*n/${FRAMES - 1}/2)`;
   const crop = `crop=${w}:${h}:${at(photo.width - w)}:${at(photo.height - h)}`;
@@ -39,7 +39,7 @@ export function filmPan(photo, output) {
 }
 
 /** Each frame as a labelled photo, with the labels that are wholly in view. */
-export function framesOf(photo, scan) {
+function framesOf(photo, scan) {
   const isVideo = scan.durationSec > 0;
   return windowsOver(photo).map(({x, y, w, h}, frame) => {
     const size = {width: w, height: h};
