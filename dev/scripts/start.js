@@ -20,7 +20,7 @@ async function startApi() {
   }
 }
 
-const EXPO_CHATTER = /^$|Skipping web setup|Logs for your project/;
+const EXPO_CHATTER = /^$|Logs for your project/;
 
 /** Relays Expo's output, and resolves once its server answers. */
 const whenListening = expo =>
